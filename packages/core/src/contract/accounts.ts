@@ -1,0 +1,50 @@
+import { boolean, type InferType, object } from 'yup';
+import { kycStatuses, roles } from '../enums';
+import { limits } from '../limits';
+import { line, paragraph, phone, photoUrl, problem } from '../validation/fields';
+import { shipAddress } from './addresses';
+import { byId, is, nothing, route } from './route';
+
+export const personView = is.record({
+  id: is.text,
+  displayName: is.text,
+  avatarUrl: is.text.nullable(),
+  verified: is.flag,
+  ratingSum: is.integer,
+  ratingCount: is.integer,
+});
+export type Person = InferType<typeof personView>;
+
+const storefrontView = personView.shape({
+  bio: is.text,
+  bannerUrl: is.text.nullable(),
+  followerCount: is.integer,
+  createdAt: is.integer,
+});
+export type Storefront = InferType<typeof storefrontView>;
+
+const meView = storefrontView.shape({
+  phone: is.text.nullable(),
+  role: is.oneOf(roles),
+  kycStatus: is.oneOf(kycStatuses),
+  /** True once the display name and phone are given and the terms accepted, which trading needs. */
+  profileComplete: is.flag,
+  lastAddress: shipAddress.nullable().defined(),
+});
+export type Me = InferType<typeof meView>;
+
+export const profileRequest = object({
+  displayName: line(limits.displayName),
+  phone: phone(),
+  acceptTerms: boolean().isTrue(problem('terms')),
+  bio: paragraph(limits.bio),
+  avatarUrl: photoUrl().nullable(),
+  bannerUrl: photoUrl().nullable(),
+});
+export type ProfileChange = InferType<typeof profileRequest>;
+
+export const accountsContract = {
+  me: route('GET /me', 'The signed-in user', nothing, meView),
+  update: route('PATCH /me', 'Edit the profile', profileRequest, meView),
+  storefront: route('GET /users/{id}', 'A user’s public storefront', byId, storefrontView),
+};

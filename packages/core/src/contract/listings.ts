@@ -1,0 +1,86 @@
+import { type InferType, object } from 'yup';
+import { categories, conditions, listingStatuses, sorts } from '../enums';
+import { limits } from '../limits';
+import { choice, id, line, paging, paragraph, photoUrls, problem, satang } from '../validation/fields';
+import { personView } from './accounts';
+import { photoView } from './media';
+import { byId, is, pageOf, route } from './route';
+
+export const listingRequest = object({
+  photoUrls: photoUrls(limits.listingPhotos).required(problem('photo_required')),
+  title: line(limits.title).required(),
+  description: paragraph(limits.description),
+  category: choice(categories).required(),
+  brand: line(limits.brand),
+  condition: choice(conditions).required(),
+  priceSatang: satang(limits.priceSatang).required(),
+  shippingSatang: satang(limits.shippingSatang).required(),
+});
+export type ListingFields = InferType<typeof listingRequest>;
+
+export const searchFilters = object({
+  q: line(limits.searchText),
+  category: choice(categories),
+  brand: line(limits.brand),
+  condition: choice(conditions),
+  minPriceSatang: satang(),
+  maxPriceSatang: satang().test(
+    'range',
+    problem('below_minimum'),
+    (max, { parent }) => max === undefined || !(max < parent.minPriceSatang),
+  ),
+  sellerId: id(),
+  sort: choice(sorts),
+});
+export type SearchFilters = InferType<typeof searchFilters>;
+
+const cardView = is.record({
+  id: is.text,
+  title: is.text,
+  category: is.oneOf(categories),
+  brand: is.text,
+  condition: is.oneOf(conditions),
+  priceSatang: is.integer,
+  shippingSatang: is.integer,
+  status: is.oneOf(listingStatuses),
+  photo: photoView,
+  createdAt: is.integer,
+  seller: personView,
+});
+export type ListingCard = InferType<typeof cardView>;
+
+const listingView = cardView.shape({
+  sellerId: is.text,
+  description: is.text,
+  photoUrls: is.list(is.text),
+  photos: is.list(photoView),
+  /** The open order on this listing, shown only to its buyer and seller. */
+  openOrderId: is.text.nullable(),
+});
+export type Listing = InferType<typeof listingView>;
+
+export const listingsContract = {
+  search: route('GET /listings', 'Search and filter listings', searchFilters.shape(paging), pageOf(cardView)),
+  brands: route(
+    'GET /brands',
+    'Suggest brands that are on sale',
+    object({ q: line(limits.brand) }),
+    pageOf(is.record({ name: is.text, listingCount: is.integer })),
+  ),
+  mine: route(
+    'GET /me/listings',
+    'The caller’s own listings',
+    object({ status: choice(listingStatuses), ...paging }),
+    pageOf(cardView),
+  ),
+  get: route('GET /listings/{id}', 'One listing', byId, listingView),
+  create: route(
+    'POST /listings',
+    'Publish a listing; a repeat with the same requestId returns the first',
+    listingRequest.shape({ requestId: id() }),
+    listingView,
+  ),
+  update: route('PATCH /listings/{id}', 'Edit a listing', listingRequest.partial().concat(byId), listingView),
+  remove: route('DELETE /listings/{id}', 'Delete a listing that has no open order', byId, listingView),
+  relist: route('POST /listings/{id}/relist', 'Put a listing back on sale after a refund', byId, listingView),
+};

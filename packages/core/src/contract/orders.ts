@@ -1,0 +1,115 @@
+import { type InferType, object } from 'yup';
+import {
+  categories,
+  conditions,
+  disbursementKinds,
+  disbursementStates,
+  orderStates,
+  parties,
+  payoutStates,
+} from '../enums';
+import { limits } from '../limits';
+import { moveNames } from '../orders/moves';
+import { choice, code, id, line, paging, photoUrl, problem, satang } from '../validation/fields';
+import { personView } from './accounts';
+import { shipAddress } from './addresses';
+import { photoView } from './media';
+import { byId, is, pageOf, route } from './route';
+
+export const orderRequest = object({
+  listingId: id().required(),
+  expectedTotalSatang: satang().required(),
+  shipAddress: shipAddress.required(),
+});
+export type OrderRequest = InferType<typeof orderRequest>;
+
+export const shipmentRequest = object({
+  courier: line(limits.courier).required(),
+  trackingNo: code(limits.trackingNo).required(),
+  shipProofUrl: photoUrl().required(problem('photo_required')),
+});
+export type Shipment = InferType<typeof shipmentRequest>;
+
+/** A unit as it was when it was bought. */
+const lineView = is.record({
+  listingId: is.text,
+  priceSatang: is.integer,
+  title: is.text,
+  description: is.text,
+  category: is.oneOf(categories),
+  brand: is.text,
+  condition: is.oneOf(conditions),
+  photos: is.list(photoView),
+});
+
+const moment = is.integer.nullable();
+
+export const orderCardView = is.record({
+  id: is.text,
+  listingId: is.text,
+  title: is.text,
+  photo: photoView,
+  state: is.oneOf(orderStates),
+  totalSatang: is.integer,
+  payRef: is.text,
+  buyer: personView,
+  seller: personView,
+  createdAt: is.integer,
+  expiresAt: is.integer,
+  /** From then on the buyer may cancel an order that has not shipped. */
+  shipBy: moment,
+  /** When the buyer's silence counts as confirmation. */
+  autoCompleteAt: moment,
+});
+export type OrderCard = InferType<typeof orderCardView>;
+
+export const orderView = orderCardView.shape({
+  buyerId: is.text,
+  sellerId: is.text,
+  viewerRole: is.oneOf([...parties, 'staff']),
+  lines: is.list(lineView),
+  itemSatang: is.integer,
+  shippingSatang: is.integer,
+  feeSatang: is.integer,
+  qrPayload: is.text,
+  /** Null for the seller until the order is paid. */
+  shipAddress: shipAddress.nullable().defined(),
+  courier: is.text.nullable(),
+  trackingNo: is.text.nullable(),
+  trackingUrl: is.text.nullable(),
+  shipProofUrl: is.text.nullable(),
+  paidAt: moment,
+  shippedAt: moment,
+  completedAt: moment,
+  payoutState: is.oneOf(payoutStates),
+  disbursement: is
+    .record({ kind: is.oneOf(disbursementKinds), state: is.oneOf(disbursementStates), amountSatang: is.integer })
+    .nullable(),
+  timeline: is.list(is.record({ move: is.oneOf(moveNames), state: is.oneOf(orderStates), createdAt: is.integer })),
+  /** The moves open to the viewer at `serverTime`. */
+  moves: is.list(is.oneOf(moveNames)),
+  review: is.record({ stars: is.integer, comment: is.text }).nullable(),
+  canReview: is.flag,
+  canRelist: is.flag,
+  serverTime: is.integer,
+});
+export type Order = InferType<typeof orderView>;
+
+export const ordersContract = {
+  create: route(
+    'POST /orders',
+    'Reserve a listing and get its QR; a repeat returns the same order',
+    orderRequest,
+    orderView,
+  ),
+  list: route(
+    'GET /orders',
+    'The caller’s purchases or sales, newest first',
+    object({ role: choice(parties), ...paging }),
+    pageOf(orderCardView),
+  ),
+  get: route('GET /orders/{id}', 'One order', byId, orderView),
+  ship: route('POST /orders/{id}/ship', 'Mark shipped, with proof', shipmentRequest.concat(byId), orderView),
+  confirm: route('POST /orders/{id}/confirm', 'Confirm receipt, which releases the money', byId, orderView),
+  cancel: route('POST /orders/{id}/cancel', 'Cancel; a paid order is refunded in full', byId, orderView),
+};

@@ -1,0 +1,54 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export interface Range {
+  min: number;
+  max: number;
+}
+
+/** Every number that a user can run into. Text lengths count Unicode code points. */
+export const limits = {
+  username: { min: 3, max: 30 },
+  password: { min: 8, max: 200 },
+  displayName: { min: 2, max: 30 },
+  bio: { min: 0, max: 500 },
+
+  title: { min: 5, max: 80 },
+  description: { min: 0, max: 2000 },
+  brand: { min: 0, max: 40 },
+  listingPhotos: { min: 1, max: 8 },
+  priceSatang: { min: 100, max: 50_000_000 },
+  shippingSatang: { min: 0, max: 100_000 },
+  searchText: { min: 0, max: 100 },
+
+  recipientName: { min: 1, max: 80 },
+  addressLine: { min: 1, max: 200 },
+  addressArea: { min: 0, max: 60 },
+  courier: { min: 1, max: 40 },
+  trackingNo: { min: 6, max: 30 },
+  stars: { min: 1, max: 5 },
+  reviewComment: { min: 0, max: 500 },
+
+  transferSatang: { min: 1, max: 10_000_000_000 },
+  bankReference: { min: 1, max: 100 },
+  senderName: { min: 0, max: 200 },
+
+  payWithinMs: 30 * MINUTE_MS,
+  shipWithinMs: 5 * DAY_MS,
+  confirmWithinMs: 7 * DAY_MS,
+  unpaidOrdersAtOnce: 3,
+  unpaidOrdersPerListingPerDay: 3,
+  /** Many payers' banks cap a day's transfers here, so checkout warns above it. */
+  commonDailyTransferLimitSatang: 5_000_000,
+  /** How far back closed orders count as rivals for a transfer that has no reference. */
+  rivalWindowMs: 7 * DAY_MS,
+
+  photoBytes: 25 * 1024 * 1024,
+  photoPixels: 60_000_000,
+  photoLongEdge: 1600,
+  /** Long enough for a draft listing to keep its photos. */
+  unusedPhotoLifeMs: 30 * DAY_MS,
+  jsonBodyBytes: 128 * 1024,
+  pageSize: { min: 1, max: 100, usual: 24 },
+} as const;

@@ -1,0 +1,35 @@
+import { array, type InferType, object, string } from 'yup';
+import type { Notification } from './contract';
+import type { Category } from './enums';
+import { choice } from './validation/fields';
+
+export const LIVE_PATH = '/live';
+export const MAX_WATCHED_TOPICS = 50;
+/** A client that hears nothing for much longer than this has lost its connection. */
+export const HEARTBEAT_MS = 25_000;
+
+/** Anyone may watch these. */
+export type PublicTopic = `search:${Category | 'all'}` | `listing:${string}` | `user:${string}`;
+/** Nobody can ask for these: they go to the users whom they concern. */
+export type PrivateTopic = 'orders' | 'notifications' | 'me';
+/** A topic names a group of reads that may have gone stale. It never carries their data. */
+export type Topic = PublicTopic | PrivateTopic | 'staff';
+
+export const isPublicTopic = (topic: string): topic is PublicTopic => /^(search|listing|user):[\w-]+$/.test(topic);
+
+/** `hello` comes first and carries the access token, if any. Each `watch` replaces the last. */
+export const clientFrame = object({
+  type: choice(['hello', 'watch']).required(),
+  token: string().max(1000),
+  topics: array(string().max(80).required()).max(MAX_WATCHED_TOPICS),
+});
+export type ClientFrame = InferType<typeof clientFrame>;
+
+export type ServerFrame =
+  | { type: 'ready' }
+  | { type: 'heartbeat' }
+  | { type: 'watching'; topics: Topic[]; refused: string[] }
+  | { type: 'stale'; topics: Topic[] }
+  | { type: 'notification'; notification: Notification };
+
+export const closeCodes = { badFrame: 4400, unauthorized: 4401 } as const;

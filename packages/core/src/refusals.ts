@@ -1,0 +1,125 @@
+import { ORPCError } from '@orpc/client';
+import type { Language } from './enums';
+import { limits } from './limits';
+import { describeProblem, type Problem } from './validation/problems';
+
+const refusal = (status: number, en: string, th: string) => ({ status, en, th });
+
+const photoMegabytes = limits.photoBytes / 1024 / 1024;
+const photoMegapixels = limits.photoPixels / 1_000_000;
+
+/** Every way in which the API says no. Server replies and app screens take their words from here. */
+const refusals = {
+  BAD_REQUEST: refusal(400, 'The request could not be read.', 'อ่านคำขอไม่ได้'),
+  INVALID_INPUT: refusal(400, 'Some fields need correcting.', 'มีข้อมูลที่ต้องแก้ไข'),
+  UNAUTHORIZED: refusal(401, 'Sign in to continue.', 'กรุณาเข้าสู่ระบบเพื่อดำเนินการต่อ'),
+  WRONG_CREDENTIALS: refusal(401, 'The username or password is wrong.', 'ชื่อผู้ใช้หรือรหัสผ่านไม่ถูกต้อง'),
+  FORBIDDEN: refusal(403, 'You are not allowed to do this.', 'คุณไม่มีสิทธิ์ทำรายการนี้'),
+  PROFILE_INCOMPLETE: refusal(
+    403,
+    'Give your display name and phone and accept the terms first.',
+    'กรุณากรอกชื่อ เบอร์โทร และยอมรับข้อตกลงก่อน',
+  ),
+  OWN_LISTING: refusal(403, 'You cannot buy your own listing.', 'ซื้อสินค้าของตัวเองไม่ได้'),
+  STAFF_IS_PARTY: refusal(
+    403,
+    'You are a party to this order, so a colleague has to handle it.',
+    'คุณเป็นคู่ซื้อขายในคำสั่งซื้อนี้ ต้องให้เจ้าหน้าที่คนอื่นดำเนินการ',
+  ),
+  NOT_FOUND: refusal(404, 'This does not exist, or has been removed.', 'ไม่พบรายการนี้ หรือถูกลบไปแล้ว'),
+  USERNAME_TAKEN: refusal(409, 'That username is taken.', 'ชื่อผู้ใช้นี้มีคนใช้แล้ว'),
+  ITEM_RESERVED: refusal(409, 'Item just reserved', 'สินค้าเพิ่งถูกจอง'),
+  ITEM_UNAVAILABLE: refusal(409, 'This item is no longer for sale.', 'สินค้านี้ไม่ได้ขายแล้ว'),
+  PRICE_CHANGED: refusal(
+    409,
+    'The seller changed the price. Check the new total before you pay.',
+    'ผู้ขายเปลี่ยนราคา กรุณาตรวจยอดใหม่ก่อนชำระ',
+  ),
+  LISTING_HAS_ORDER: refusal(
+    409,
+    'This listing has an open order, so it cannot be changed or deleted.',
+    'ประกาศนี้มีคำสั่งซื้อค้างอยู่ จึงแก้ไขหรือลบไม่ได้',
+  ),
+  TOO_MANY_UNPAID: refusal(
+    409,
+    `You have ${limits.unpaidOrdersAtOnce} unpaid orders. Pay or cancel one first.`,
+    `คุณมีคำสั่งซื้อที่ยังไม่ชำระ ${limits.unpaidOrdersAtOnce} รายการ กรุณาชำระหรือยกเลิกก่อน`,
+  ),
+  LEFT_UNPAID_TOO_OFTEN: refusal(
+    409,
+    `You left this item unpaid ${limits.unpaidOrdersPerListingPerDay} times in a day. Try again tomorrow.`,
+    `คุณจองสินค้านี้โดยไม่ชำระ ${limits.unpaidOrdersPerListingPerDay} ครั้งในหนึ่งวัน กรุณาลองใหม่พรุ่งนี้`,
+  ),
+  WRONG_ORDER_STATE: refusal(409, 'The order is not at a step that allows this.', 'สถานะของคำสั่งซื้อตอนนี้ทำรายการนี้ไม่ได้'),
+  TOO_EARLY: refusal(
+    409,
+    'The order is paid and the seller still has time to ship.',
+    'คำสั่งซื้อชำระแล้ว และผู้ขายยังมีเวลาจัดส่ง',
+  ),
+  ALREADY_REVIEWED: refusal(409, 'You have already reviewed this order.', 'คุณรีวิวคำสั่งซื้อนี้แล้ว'),
+  AMOUNT_MISMATCH: refusal(409, 'The transfer is not for the order’s exact total.', 'ยอดโอนไม่ตรงกับยอดของคำสั่งซื้อ'),
+  REFERENCE_MISMATCH: refusal(
+    409,
+    'The transfer carries the reference of another order.',
+    'รายการโอนนี้มีรหัสอ้างอิงของคำสั่งซื้ออื่น',
+  ),
+  TRANSFER_USED: refusal(409, 'This transfer has already paid an order.', 'รายการโอนนี้ถูกใช้ชำระคำสั่งซื้ออื่นแล้ว'),
+  TRANSFER_CONFLICT: refusal(
+    409,
+    'A transfer with this bank reference is already recorded, with another amount.',
+    'มีรายการโอนที่ใช้เลขอ้างอิงธนาคารนี้แล้ว แต่ยอดเงินไม่ตรงกัน',
+  ),
+  ORDER_NOT_PAYABLE: refusal(
+    409,
+    'The order is no longer awaiting payment. The transfer is flagged for return.',
+    'คำสั่งซื้อนี้ไม่ได้รอชำระแล้ว รายการโอนถูกทำเครื่องหมายให้คืนเงิน',
+  ),
+  BODY_TOO_LARGE: refusal(413, 'The request is too large.', 'คำขอมีขนาดใหญ่เกินไป'),
+  PHOTO_TOO_LARGE: refusal(
+    413,
+    `A photo can be at most ${photoMegabytes} MB and ${photoMegapixels} megapixels.`,
+    `รูปต้องมีขนาดไม่เกิน ${photoMegabytes} MB และ ${photoMegapixels} ล้านพิกเซล`,
+  ),
+  NOT_A_PHOTO: refusal(
+    415,
+    'This file cannot be read as a photo. Use JPEG, PNG, WebP or HEIC.',
+    'ไฟล์นี้เปิดเป็นรูปถ่ายไม่ได้ กรุณาใช้ JPEG, PNG, WebP หรือ HEIC',
+  ),
+  INTERNAL_SERVER_ERROR: refusal(500, 'Something went wrong on our side. Try again.', 'ระบบขัดข้อง กรุณาลองอีกครั้ง'),
+};
+
+export type RefusalCode = keyof typeof refusals;
+
+export interface RefusalDetails {
+  problems?: Problem[];
+  /** The current total, with `PRICE_CHANGED`. */
+  totalSatang?: number;
+}
+
+export class Refusal extends ORPCError<RefusalCode, RefusalDetails> {
+  constructor(code: RefusalCode, details: RefusalDetails = {}) {
+    super(code, { status: refusals[code].status, message: refusals[code].en, data: details });
+  }
+}
+
+export const invalidField = (problem: Problem): Refusal => new Refusal('INVALID_INPUT', { problems: [problem] });
+
+export const isRefusal = (error: unknown, code: RefusalCode): error is Refusal =>
+  error instanceof Refusal && error.code === code;
+
+export const describeRefusal = (code: RefusalCode, language: Language): string => refusals[code][language];
+
+/** The JSON of a refusal on the wire. */
+export function refusalBody({ code, data }: Refusal, language: Language) {
+  const problems = data.problems?.map((problem) => ({ ...problem, message: describeProblem(problem, language) }));
+  const named = problems?.map(({ field, message }) => (field ? `${field}: ${message}` : message)).join(' ');
+  return { code, message: named ?? describeRefusal(code, language), ...data, problems };
+}
+
+/** Undefined for a body that is not ours, such as a proxy's error page. */
+export function refusalFromBody(body: unknown): Refusal | undefined {
+  const { code, problems, totalSatang } = Object(body) as RefusalDetails & { code?: string };
+  return code && Object.hasOwn(refusals, code)
+    ? new Refusal(code as RefusalCode, { problems, totalSatang })
+    : undefined;
+}
