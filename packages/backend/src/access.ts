@@ -1,0 +1,61 @@
+import { implement } from '@orpc/server';
+import { contract, Refusal, type Role } from '@tackle/core';
+import type { Backend } from './backend';
+
+export interface Viewer {
+  id: string;
+  role: Role;
+  profileComplete: boolean;
+}
+
+export interface CallContext {
+  backend: Backend;
+  /** The caller's auth subject, or null for a guest. Refuses a token that is not valid. */
+  authenticate(): Promise<string | null>;
+}
+
+export const isProfileComplete = (user: {
+  displayName: string;
+  phone: string | null;
+  termsAcceptedAt: number | null;
+}) => user.displayName !== '' && user.phone !== null && user.termsAcceptedAt !== null;
+
+/** The role comes from the database on every call, so a change takes effect at once. */
+export async function viewerOf({ backend, authenticate }: CallContext): Promise<Viewer | null> {
+  const subject = await authenticate();
+  if (subject === null) return null;
+  const user = await backend.db
+    .selectFrom('users')
+    .select(['id', 'role', 'displayName', 'phone', 'termsAcceptedAt'])
+    .where('authSubject', '=', subject)
+    .executeTakeFirst();
+  return user ? { id: user.id, role: user.role, profileComplete: isProfileComplete(user) } : null;
+}
+
+export async function requireViewer(context: CallContext): Promise<Viewer> {
+  const viewer = await viewerOf(context);
+  if (!viewer) throw new Refusal('UNAUTHORIZED');
+  return viewer;
+}
+
+/** Each route is implemented on one of these four, which says who may call it. */
+export const anyone = implement(contract).$context<CallContext>();
+
+export const signedIn = anyone.use(async ({ context, next }) =>
+  next({ context: { viewer: await requireViewer(context) } }),
+);
+
+export const trader = signedIn.use(({ context, next }) => {
+  if (!context.viewer.profileComplete) throw new Refusal('PROFILE_INCOMPLETE');
+  return next();
+});
+
+export const staff = signedIn.use(({ context, next }) => {
+  if (context.viewer.role !== 'admin') throw new Refusal('FORBIDDEN');
+  return next();
+});
+
+export function found<Row>(row: Row | undefined): Row {
+  if (row === undefined) throw new Refusal('NOT_FOUND');
+  return row;
+}

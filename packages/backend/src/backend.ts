@@ -1,0 +1,64 @@
+import type { Mode, Notification, Payee, PrivateTopic, PublicTopic } from '@tackle/core';
+import type { Kysely } from 'kysely';
+import type { Tables } from './database/tables';
+import type { SearchIndex } from './search/search-index';
+
+export type Db = Kysely<Tables>;
+
+export interface MarketSettings {
+  mode: Mode;
+  payee: Payee;
+  /** The account name that bank apps show for the payee. */
+  payeeName: string | null;
+  feeBasisPoints: number;
+}
+
+export type PhotoSize = 'thumb' | 'medium' | 'large';
+
+/** Where a host keeps the bytes of photos. */
+export interface PhotoFiles {
+  /** A private photo's URL is signed, and works only briefly. */
+  urlOf(id: string, size: PhotoSize, isPublic: boolean): string;
+  idOf(url: string): string | undefined;
+  remove(id: string, isPublic: boolean): Promise<void>;
+}
+
+export type Signal =
+  { topic: PublicTopic | 'staff' } | { topic: PrivateTopic; userId: string; notification?: Notification };
+
+/** Everything that the use cases need from their host. */
+export interface Backend {
+  db: Db;
+  settings: MarketSettings;
+  search: SearchIndex;
+  photos: PhotoFiles;
+  now(): number;
+  randomBytes(count: number): Uint8Array;
+  publish(signals: Signal[]): void;
+  reportError(error: unknown): void;
+  /** Whether the database aborted a transaction only to break a deadlock. */
+  isDeadlock(error: unknown): boolean;
+}
+
+export interface Tx extends Backend {
+  /** Sent once the transaction has committed, and never otherwise. */
+  signal(signal: Signal): void;
+}
+
+const DEADLOCK_ATTEMPTS = 3;
+
+/** `work` may await nothing but `tx.db`: on SQLite every other request waits for it, and it may be run again. */
+export async function transact<Result>(backend: Backend, work: (tx: Tx) => Promise<Result>): Promise<Result> {
+  for (let attempt = 1; ; attempt++) {
+    const signals: Signal[] = [];
+    try {
+      const result = await backend.db
+        .transaction()
+        .execute((db) => work({ ...backend, db, signal: (signal) => signals.push(signal) }));
+      backend.publish(signals);
+      return result;
+    } catch (error) {
+      if (attempt === DEADLOCK_ATTEMPTS || !backend.isDeadlock(error)) throw error;
+    }
+  }
+}

@@ -1,0 +1,11 @@
+export { type CallContext, requireViewer, type Viewer, viewerOf } from './access';
+export { createUser, grantAdmin } from './accounts';
+export * from './backend';
+export { rememberOnce } from './database/meta';
+export { type Engine, type Migration, migrate } from './database/migrate';
+export type { StoredPhoto, Tables } from './database/tables';
+export { newId } from './ids';
+export { addPhoto } from './media';
+export { router } from './router';
+export { postgresSearchIndex, type SearchIndex, sqliteSearchIndex } from './search';
+export { sweep } from './sweep';

@@ -1,0 +1,2 @@
+export { listingsRoutes } from './routes';
+export { reserveUnit, setUnitStatus } from './units';

@@ -1,0 +1,96 @@
+import { type ListingFields, Refusal } from '@tackle/core';
+import type { Tx } from '../backend';
+import { toJson } from '../database/json';
+import { newId } from '../ids';
+import { holdPhotos, ownPhotos } from '../media';
+import { announceChange, type Unit } from './shelf';
+import { changeStatus, lockUnit } from './units';
+
+const listingPhotos = (tx: Tx, ownerId: string, urls: string[]) =>
+  ownPhotos(tx, { ownerId, purpose: 'listing', field: 'photoUrls' }, urls);
+
+const idsOf = (photos: { id: string }[]) => photos.map(({ id }) => id);
+
+/** Answers with the listing's id. A repeat of a request answers with the listing that the first one made. */
+export async function publishListing(
+  tx: Tx,
+  sellerId: string,
+  { photoUrls, requestId, description = '', brand = '', ...fields }: ListingFields & { requestId?: string },
+): Promise<string> {
+  const photos = await listingPhotos(tx, sellerId, photoUrls);
+  const id = newId(tx);
+  const createdAt = tx.now();
+  const product = await tx.db
+    .insertInto('products')
+    .values({
+      ...fields,
+      id: newId(tx),
+      sellerId,
+      requestId,
+      description,
+      brand,
+      photos: toJson(photos),
+      visibility: 'public',
+      shownListingId: id,
+      createdAt,
+    })
+    .onConflict((conflict) => conflict.columns(['sellerId', 'requestId']).doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!product) {
+    const first = await tx.db
+      .selectFrom('products')
+      .select('shownListingId')
+      .where('sellerId', '=', sellerId)
+      .where('requestId', '=', requestId ?? null)
+      .executeTakeFirstOrThrow();
+    return first.shownListingId;
+  }
+
+  await tx.db.insertInto('listings').values({ id, productId: product.id, status: 'active', createdAt }).execute();
+  await holdPhotos(tx, product.id, idsOf(photos));
+  await announceChange(tx, undefined, { id, status: 'active', product });
+  return id;
+}
+
+async function lockOwnUnit(tx: Tx, sellerId: string, id: string): Promise<Unit> {
+  const unit = await lockUnit(tx, id);
+  if (unit.product.deletedAt !== null) throw new Refusal('NOT_FOUND');
+  if (unit.product.sellerId !== sellerId) throw new Refusal('FORBIDDEN');
+  if (unit.status === 'reserved') throw new Refusal('LISTING_HAS_ORDER');
+  return unit;
+}
+
+export async function editListing(
+  tx: Tx,
+  sellerId: string,
+  id: string,
+  { photoUrls, ...fields }: Partial<ListingFields>,
+) {
+  const unit = await lockOwnUnit(tx, sellerId, id);
+  if (unit.status === 'sold') throw new Refusal('ITEM_UNAVAILABLE');
+  const photos = photoUrls && (await listingPhotos(tx, sellerId, photoUrls));
+  const product = await tx.db
+    .updateTable('products')
+    .set({ ...fields, photos: photos ? toJson(photos) : unit.product.photos })
+    .where('id', '=', unit.product.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (photos) await holdPhotos(tx, product.id, idsOf(photos));
+  await announceChange(tx, unit, { ...unit, product });
+}
+
+/** The rows stay, because past orders refer to them. */
+export async function deleteListing(tx: Tx, sellerId: string, id: string): Promise<void> {
+  const unit = await lockOwnUnit(tx, sellerId, id);
+  await changeStatus(tx, unit, unit.status === 'sold' ? 'sold' : 'removed');
+  await tx.db.updateTable('products').set({ deletedAt: tx.now() }).where('id', '=', unit.product.id).execute();
+  await holdPhotos(tx, unit.product.id, []);
+}
+
+export async function relist(tx: Tx, sellerId: string, id: string): Promise<void> {
+  const unit = await lockOwnUnit(tx, sellerId, id);
+  if (unit.status === 'sold') throw new Refusal('ITEM_UNAVAILABLE');
+  await changeStatus(tx, unit, 'active');
+  tx.signal({ topic: 'orders', userId: sellerId });
+}

@@ -1,0 +1,2 @@
+export { addPhoto, holdPhotos, ownPhotos, photoView } from './photos';
+export { sweepUnusedPhotos } from './sweep';

@@ -1,0 +1,69 @@
+import { HOUR_MS, invalidField, isPublicPurpose, limits, type MediaPurpose, type Photo } from '@tackle/core';
+import type { Backend, Tx } from '../backend';
+import type { StoredPhoto } from '../database/tables';
+
+// Screens that are still open go on showing a photo for a while after an edit drops it.
+const RELEASE_GRACE_MS = HOUR_MS;
+
+export function photoView(
+  { photos }: Backend,
+  { id, width, height, placeholder }: StoredPhoto,
+  isPublic = true,
+): Photo {
+  return {
+    url: photos.urlOf(id, 'large', isPublic),
+    mediumUrl: photos.urlOf(id, 'medium', isPublic),
+    thumbUrl: photos.urlOf(id, 'thumb', isPublic),
+    width,
+    height,
+    placeholder,
+  };
+}
+
+/** Records an upload. It is swept later unless something holds it by then. */
+export async function addPhoto(backend: Backend, ownerId: string, purpose: MediaPurpose, photo: StoredPhoto) {
+  const now = backend.now();
+  await backend.db
+    .insertInto('media')
+    .values({ ...photo, ownerId, purpose, createdAt: now, checkUseAt: now + limits.unusedPhotoLifeMs })
+    .execute();
+  return photoView(backend, photo, isPublicPurpose(purpose));
+}
+
+/** The photos behind URLs, in order. Refuses, at `field`, any that the owner did not upload for this purpose. */
+export async function ownPhotos(
+  backend: Backend,
+  { ownerId, purpose, field }: { ownerId: string; purpose: MediaPurpose; field: string },
+  urls: string[],
+): Promise<StoredPhoto[]> {
+  const ids = urls.map((url) => backend.photos.idOf(url) ?? '');
+  const rows = await backend.db
+    .selectFrom('media')
+    .select(['id', 'width', 'height', 'placeholder'])
+    .where('id', 'in', ids)
+    .where('ownerId', '=', ownerId)
+    .where('purpose', '=', purpose)
+    .execute();
+  return ids.map((id) => {
+    const photo = rows.find((row) => row.id === id);
+    if (!photo) throw invalidField({ field, code: 'photo_unknown' });
+    return photo;
+  });
+}
+
+/** Sets which photos a record keeps alive. Those that it lets go are swept later if nothing else holds them. */
+export async function holdPhotos({ db, now }: Tx, holderId: string, mediaIds: string[]): Promise<void> {
+  const before = await db.deleteFrom('mediaUses').where('holderId', '=', holderId).returning('mediaId').execute();
+  const released = before.map((use) => use.mediaId).filter((id) => !mediaIds.includes(id));
+  if (released.length > 0) {
+    await db
+      .updateTable('media')
+      .set({ checkUseAt: now() + RELEASE_GRACE_MS })
+      .where('id', 'in', released)
+      .execute();
+  }
+  if (mediaIds.length > 0) {
+    const uses = [...new Set(mediaIds)].map((mediaId) => ({ holderId, mediaId }));
+    await db.insertInto('mediaUses').values(uses).execute();
+  }
+}

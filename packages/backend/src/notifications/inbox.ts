@@ -1,0 +1,52 @@
+import type { Notification, Page } from '@tackle/core';
+import { sql } from 'kysely';
+import type { Db, Tx } from '../backend';
+import { fromJson, toJson } from '../database/json';
+import { mapPage, newestFirst, type PageRequest } from '../database/paging';
+import { newId } from '../ids';
+
+// A literal, because a partial index is not chosen for a bound parameter.
+const UNREAD = sql.lit(0 as const);
+
+export async function notify(tx: Tx, ...drafts: Omit<Notification, 'id' | 'read' | 'createdAt'>[]): Promise<void> {
+  const notifications = drafts.map((draft) => ({ ...draft, id: newId(tx), read: false, createdAt: tx.now() }));
+  await tx.db
+    .insertInto('notifications')
+    .values(notifications.map((each) => ({ ...each, params: toJson(each.params), read: 0 })))
+    .execute();
+  for (const notification of notifications) {
+    tx.signal({ topic: 'notifications', userId: notification.userId, notification });
+  }
+}
+
+export async function listNotifications(db: Db, userId: string, request: PageRequest): Promise<Page<Notification>> {
+  const query = db.selectFrom('notifications').selectAll().where('userId', '=', userId);
+  return mapPage(await newestFirst(query, 'notifications', request), ({ seq: _, params, read, ...row }) => ({
+    ...row,
+    params: fromJson(params),
+    read: read === 1,
+  }));
+}
+
+export async function countUnread(db: Db, userId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('notifications')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('userId', '=', userId)
+    .where('read', '=', UNREAD)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function markRead(tx: Tx, userId: string, targetId?: string): Promise<void> {
+  const unread = tx.db
+    .updateTable('notifications')
+    .set({ read: 1 })
+    .where('userId', '=', userId)
+    .where('read', '=', UNREAD);
+  const { numUpdatedRows } = await (targetId
+    ? unread.where('targetId', '=', targetId)
+    : unread
+  ).executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0) tx.signal({ topic: 'notifications', userId });
+}

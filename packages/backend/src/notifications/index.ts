@@ -1,0 +1,2 @@
+export { countUnread, notify } from './inbox';
+export { notificationsRoutes } from './routes';

@@ -1,0 +1,100 @@
+import { DAY_MS, isOpenState, limits, moves, type OrderRequest, promptPayPayload, Refusal } from '@tackle/core';
+import { sql } from 'kysely';
+import { rememberAddress } from '../accounts';
+import type { Tx } from '../backend';
+import { fromJson, toJson } from '../database/json';
+import { newId, randomCode } from '../ids';
+import { reserveUnit } from '../listings';
+import { holdPhotos } from '../media';
+import { lockOrder, type OrderRow, recordMove } from './process';
+
+const PAY_REF_LENGTH = 10;
+
+/** The buyer's own open order on the listing. Anyone's order that is overdue is closed on the way, freeing the unit. */
+async function ownOpenOrder(tx: Tx, buyerId: string, listingId: string): Promise<OrderRow | undefined> {
+  const holder = await tx.db
+    .selectFrom('orderLines')
+    .innerJoin('orders', 'orders.id', 'orderLines.orderId')
+    .select('orders.id')
+    .where('orderLines.listingId', '=', listingId)
+    .where('orderLines.open', '=', sql.lit(1 as const))
+    .where((eb) => eb.or([eb('orders.buyerId', '=', buyerId), eb('orders.dueAt', '<=', tx.now())]))
+    .executeTakeFirst();
+  const order = holder && (await lockOrder(tx, holder.id));
+  return order && isOpenState(order.state) && order.buyerId === buyerId ? order : undefined;
+}
+
+/** Reserving costs nothing, so without these a buyer could keep other people's gear off the market. */
+async function refuseHoarding(tx: Tx, buyerId: string, listingId: string): Promise<void> {
+  const now = tx.now();
+  const unpaid = await tx.db
+    .selectFrom('orders')
+    .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')
+    .select(['orders.id', 'orders.state', 'orders.expiresAt', 'orderLines.listingId'])
+    .where('orders.buyerId', '=', buyerId)
+    .where('orders.state', 'in', ['awaiting_payment', 'cancelled'])
+    .where('orders.createdAt', '>', now - DAY_MS)
+    .execute();
+  const held = new Set(unpaid.filter((row) => row.state !== 'cancelled' && row.expiresAt > now).map((row) => row.id));
+  if (held.size >= limits.unpaidOrdersAtOnce) throw new Refusal('TOO_MANY_UNPAID');
+  const abandoned = unpaid.filter((row) => row.listingId === listingId);
+  if (abandoned.length >= limits.unpaidOrdersPerListingPerDay) throw new Refusal('LEFT_UNPAID_TOO_OFTEN');
+}
+
+export async function placeOrder(tx: Tx, buyerId: string, request: OrderRequest): Promise<OrderRow> {
+  const { listingId, expectedTotalSatang } = request;
+  const shipAddress = toJson(request.shipAddress);
+  await rememberAddress(tx, buyerId, request.shipAddress);
+
+  const repeated = await ownOpenOrder(tx, buyerId, listingId);
+  if (repeated) {
+    if (repeated.paidAt !== null) return repeated;
+    // The seller has not seen the address yet, so a corrected one still counts.
+    await tx.db.updateTable('orders').set({ shipAddress }).where('id', '=', repeated.id).execute();
+    return { ...repeated, shipAddress };
+  }
+
+  const product = await reserveUnit(tx, listingId, buyerId);
+  const { title, description, category, brand, condition, priceSatang, shippingSatang } = product;
+  const totalSatang = priceSatang + shippingSatang;
+  if (totalSatang !== expectedTotalSatang) throw new Refusal('PRICE_CHANGED', { totalSatang });
+  await refuseHoarding(tx, buyerId, listingId);
+
+  const createdAt = tx.now();
+  const expiresAt = createdAt + limits.payWithinMs;
+  const payRef = randomCode(tx, PAY_REF_LENGTH);
+  const order = await tx.db
+    .insertInto('orders')
+    .values({
+      id: newId(tx),
+      buyerId,
+      sellerId: product.sellerId,
+      state: moves.place.to,
+      itemSatang: priceSatang,
+      shippingSatang,
+      totalSatang,
+      feeBasisPoints: tx.settings.feeBasisPoints,
+      payRef,
+      qrPayload: promptPayPayload(tx.settings.payee, totalSatang, payRef),
+      shipAddress,
+      createdAt,
+      expiresAt,
+      dueAt: expiresAt,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+  const photos = fromJson(product.photos);
+  const snapshot = toJson({ title, description, category, brand, condition, photos });
+  await tx.db
+    .insertInto('orderLines')
+    .values({ orderId: order.id, listingId, priceSatang, snapshot, open: 1 })
+    .execute();
+  await holdPhotos(
+    tx,
+    order.id,
+    photos.map(({ id }) => id),
+  );
+  await recordMove(tx, order, 'place', { title, at: createdAt, userId: buyerId });
+  return order;
+}

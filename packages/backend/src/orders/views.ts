@@ -1,0 +1,160 @@
+import {
+  deadlines,
+  feeSatangOf,
+  type Order,
+  type OrderCard,
+  openMoves,
+  type Page,
+  type Party,
+  trackingUrlOf,
+} from '@tackle/core';
+import { found, type Viewer } from '../access';
+import { peopleById } from '../accounts';
+import { type Backend, transact } from '../backend';
+import { fromJson } from '../database/json';
+import { newestFirst, type PageRequest } from '../database/paging';
+import { photoView } from '../media';
+import { lockOrder, type OrderRow, partyOf } from './process';
+
+async function loadCards(backend: Backend, orders: OrderRow[]) {
+  const personOf = await peopleById(
+    backend,
+    orders.flatMap((order) => [order.buyerId, order.sellerId]),
+  );
+  const lines = await backend.db
+    .selectFrom('orderLines')
+    .select(['orderId', 'listingId', 'priceSatang', 'snapshot'])
+    .where(
+      'orderId',
+      'in',
+      orders.map(({ id }) => id),
+    )
+    .orderBy('seq')
+    .execute();
+
+  const cards = orders.map((order): OrderCard => {
+    const first = found(lines.find((line) => line.orderId === order.id));
+    const { title, photos } = fromJson(first.snapshot);
+    return {
+      id: order.id,
+      listingId: first.listingId,
+      title,
+      photo: photoView(backend, found(photos[0])),
+      state: order.state,
+      totalSatang: order.totalSatang,
+      payRef: order.payRef,
+      buyer: personOf(order.buyerId),
+      seller: personOf(order.sellerId),
+      createdAt: order.createdAt,
+      expiresAt: order.expiresAt,
+      shipBy: deadlines.shipBy(order),
+      autoCompleteAt: deadlines.autoCompleteAt(order),
+    };
+  });
+  return { cards, lines };
+}
+
+export const orderCards = async (backend: Backend, orders: OrderRow[]): Promise<OrderCard[]> =>
+  orders.length > 0 ? (await loadCards(backend, orders)).cards : [];
+
+export async function listOrders(
+  backend: Backend,
+  userId: string,
+  role: Party,
+  request: PageRequest,
+): Promise<Page<OrderCard>> {
+  const query = backend.db.selectFrom('orders').selectAll().where(`${role}Id`, '=', userId);
+  const { items, nextCursor } = await newestFirst(query, 'orders', request);
+  return { items: await orderCards(backend, items), nextCursor };
+}
+
+export async function countWaitingOrders({ db }: Backend, userId: string) {
+  const count = async (role: Party, state: OrderRow['state']) => {
+    const { count } = await db
+      .selectFrom('orders')
+      .select(({ fn }) => fn.countAll<number>().as('count'))
+      .where(`${role}Id`, '=', userId)
+      .where('state', '=', state)
+      .executeTakeFirstOrThrow();
+    return count;
+  };
+  return { ordersToPay: await count('buyer', 'awaiting_payment'), ordersToShip: await count('seller', 'paid') };
+}
+
+/** A stranger is told that the order does not exist. */
+const roleOf = (order: OrderRow, viewer: Viewer) =>
+  found(partyOf(order, viewer.id) ?? (viewer.role === 'admin' ? ('staff' as const) : undefined));
+
+async function loadOutcome({ db }: Backend, order: OrderRow, listingId: string) {
+  if (order.state !== 'completed' && order.state !== 'refunded') return {};
+  const [disbursement, review, relistable] = await Promise.all([
+    db
+      .selectFrom('disbursements')
+      .select(['kind', 'state', 'amountSatang'])
+      .where('sourceId', '=', order.id)
+      .executeTakeFirst(),
+    db.selectFrom('reviews').select(['stars', 'comment']).where('orderId', '=', order.id).executeTakeFirst(),
+    db
+      .selectFrom('listings')
+      .innerJoin('products', 'products.id', 'listings.productId')
+      .select('listings.id')
+      .where('listings.id', '=', listingId)
+      .where('listings.status', '=', 'removed')
+      .where('products.deletedAt', 'is', null)
+      .executeTakeFirst(),
+  ]);
+  return { disbursement, review, relistable };
+}
+
+export async function orderView(backend: Backend, order: OrderRow, viewer: Viewer): Promise<Order> {
+  const viewerRole = roleOf(order, viewer);
+  const serverTime = backend.now();
+  const { cards, lines } = await loadCards(backend, [order]);
+  const card = found(cards[0]);
+  const { disbursement, review, relistable } = await loadOutcome(backend, order, card.listingId);
+  const timeline = await backend.db
+    .selectFrom('orderEvents')
+    .select(['move', 'state', 'createdAt'])
+    .where('orderId', '=', order.id)
+    .orderBy('seq')
+    .execute();
+  const payout = disbursement?.kind === 'payout' ? disbursement : undefined;
+
+  return {
+    ...card,
+    buyerId: order.buyerId,
+    sellerId: order.sellerId,
+    viewerRole,
+    lines: lines.map(({ listingId, priceSatang, snapshot }) => {
+      const { photos, ...text } = fromJson(snapshot);
+      return { listingId, priceSatang, ...text, photos: photos.map((photo) => photoView(backend, photo)) };
+    }),
+    itemSatang: order.itemSatang,
+    shippingSatang: order.shippingSatang,
+    feeSatang: feeSatangOf(order.itemSatang, order.feeBasisPoints),
+    qrPayload: order.qrPayload,
+    shipAddress: viewerRole === 'seller' && order.paidAt === null ? null : fromJson(order.shipAddress),
+    courier: order.courier,
+    trackingNo: order.trackingNo,
+    trackingUrl: order.courier && order.trackingNo && trackingUrlOf(order.courier, order.trackingNo),
+    shipProofUrl: order.shipProofId && backend.photos.urlOf(order.shipProofId, 'large', false),
+    paidAt: order.paidAt,
+    shippedAt: order.shippedAt,
+    completedAt: order.completedAt,
+    payoutState: payout ? (payout.state === 'sent' ? 'sent' : 'pending') : 'none',
+    disbursement: disbursement ?? null,
+    timeline,
+    moves: openMoves(order, viewerRole, serverTime),
+    review: review ?? null,
+    canReview: viewerRole === 'buyer' && order.state === 'completed' && !review,
+    canRelist: viewerRole === 'seller' && order.state === 'refunded' && relistable !== undefined,
+    serverTime,
+  };
+}
+
+/** Never shows a state whose deadline has passed, even if the sweep is behind. */
+export async function getOrder(backend: Backend, id: string, viewer: Viewer): Promise<Order> {
+  const order = found(await backend.db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirst());
+  const overdue = order.dueAt !== null && order.dueAt <= backend.now();
+  return orderView(backend, overdue ? await transact(backend, (tx) => lockOrder(tx, id)) : order, viewer);
+}

@@ -1,0 +1,2 @@
+export { countUnmatched } from './queue';
+export { paymentsRoutes } from './routes';

@@ -1,0 +1,30 @@
+import type { Category, Condition, SearchFilters } from '@tackle/core';
+import type { Kysely } from 'kysely';
+import type { Tables } from '../database/tables';
+
+export interface SearchHit {
+  seq: number;
+  priceSatang: number;
+}
+
+export interface SearchEntry extends SearchHit {
+  sellerId: string;
+  title: string;
+  brand: string;
+  description: string;
+  category: Category;
+  condition: Condition;
+}
+
+export interface SearchRequest extends SearchFilters {
+  after?: SearchHit;
+  limit: number;
+}
+
+/** Lives in the same database as the products, so an entry commits or rolls back with its product. */
+export interface SearchIndex {
+  add(db: Kysely<Tables>, entry: SearchEntry): Promise<void>;
+  remove(db: Kysely<Tables>, entry: SearchHit): Promise<void>;
+  /** Sorted by `seq`, or by price and then `seq`. */
+  find(db: Kysely<Tables>, request: SearchRequest): Promise<SearchHit[]>;
+}

@@ -1,0 +1,52 @@
+import { limits } from '@tackle/core';
+import { sql } from 'kysely';
+import type { SearchHit, SearchIndex, SearchRequest } from './search-index';
+import { matchOf, termsOf, writeMatch } from './terms';
+
+// FTS5 returns matches in rowid order and can stop at a page's end, so each sort order has a table of its own.
+const SEQ_BITS = 32n;
+const priceKey = ({ priceSatang, seq }: SearchHit) =>
+  (BigInt(Math.min(priceSatang, limits.priceSatang.max + 1)) << SEQ_BITS) + BigInt(seq);
+
+const ftsQuery = (request: SearchRequest) => writeMatch(matchOf(request), { quote: '"', and: 'AND', or: 'OR' });
+
+function byAge(request: SearchRequest) {
+  const { minPriceSatang = 0, maxPriceSatang = limits.priceSatang.max, after, limit } = request;
+  return sql<SearchHit>`
+    select seq, "priceSatang" from "searchByAge" cross join products on seq = "searchByAge".rowid
+    where "searchByAge" match ${ftsQuery(request)}
+      and "searchByAge".rowid < ${BigInt(after?.seq ?? Number.MAX_SAFE_INTEGER)}
+      and "priceSatang" between ${minPriceSatang} and ${maxPriceSatang}
+    order by "searchByAge".rowid desc limit ${limit}`;
+}
+
+function byPrice(request: SearchRequest) {
+  const { minPriceSatang = 0, maxPriceSatang = limits.priceSatang.max, after, limit } = request;
+  const descending = request.sort === 'price_desc';
+  let lowest = priceKey({ priceSatang: minPriceSatang, seq: 0 });
+  let highest = priceKey({ priceSatang: maxPriceSatang + 1, seq: 0 }) - 1n;
+  if (after && descending && priceKey(after) <= highest) highest = priceKey(after) - 1n;
+  if (after && !descending && priceKey(after) >= lowest) lowest = priceKey(after) + 1n;
+  return sql<SearchHit>`
+    select rowid & 0xffffffff as seq, rowid >> 32 as "priceSatang" from "searchByPrice"
+    where "searchByPrice" match ${ftsQuery(request)} and rowid between ${lowest} and ${highest}
+    order by rowid ${sql.raw(descending ? 'desc' : 'asc')} limit ${limit}`;
+}
+
+export const sqliteSearchIndex: SearchIndex = {
+  async add(db, entry) {
+    const terms = termsOf(entry).join(' ');
+    await sql`insert into "searchByAge" (rowid, terms) values (${BigInt(entry.seq)}, ${terms})`.execute(db);
+    await sql`insert into "searchByPrice" (rowid, terms) values (${priceKey(entry)}, ${terms})`.execute(db);
+  },
+
+  async remove(db, entry) {
+    await sql`delete from "searchByAge" where rowid = ${BigInt(entry.seq)}`.execute(db);
+    await sql`delete from "searchByPrice" where rowid = ${priceKey(entry)}`.execute(db);
+  },
+
+  async find(db, request) {
+    const query = (request.sort ?? 'newest') === 'newest' ? byAge(request) : byPrice(request);
+    return (await query.execute(db)).rows;
+  },
+};

@@ -1,0 +1,88 @@
+import { foldThai, type SearchFilters } from '@tackle/core';
+import { brandKeyOf, knownBrandOf } from './brands';
+import type { SearchEntry } from './search-index';
+import { allThaiWords, splitThai, thaiRunsOf } from './thai-words';
+
+/** A query over terms. Terms hold only letters, marks, digits and `_`, so no index has anything to escape. */
+export type Match = string | { all: Match[] } | { any: Match[] };
+
+const EVERY_ENTRY = 'every_entry';
+const SHORTEST_PREFIX = 3;
+const SHORTEST_TRIGRAM_WORD = 4;
+const LONGEST_TERM = 40;
+
+const term = (kind: string, value: string) => `${kind}_${value.slice(0, LONGEST_TERM)}`;
+const wordTerm = (word: string) => word.slice(0, LONGEST_TERM);
+
+/** Letters and digits part ways, so `4000` finds `SW4000HG`. */
+const spacedWordsOf = (folded: string) =>
+  folded.replace(/[\u0e00-\u0e7f]/g, ' ').match(/\p{L}[\p{L}\p{M}]*|\d+/gu) ?? [];
+
+const trigramsOf = (text: string) =>
+  Array.from({ length: text.length - 2 }, (_, i) => term('tri', text.slice(i, i + 3)));
+
+function prefixesOf(word: string): string[] {
+  if (/^\d/.test(word)) return [];
+  const letters = [...wordTerm(word)];
+  return letters.slice(SHORTEST_PREFIX).map((_, i) => term('pre', letters.slice(0, SHORTEST_PREFIX + i).join('')));
+}
+
+function brandTermsOf(word: string): string[] {
+  const brand = knownBrandOf(word);
+  return brand ? [term('names', brandKeyOf(brand))] : [];
+}
+
+function filterTermsOf({ category, condition, brand, sellerId }: SearchFilters): string[] {
+  return [
+    category && term('category', category),
+    condition && term('condition', condition),
+    brand && term('brand', brandKeyOf(brand)),
+    sellerId && term('seller', sellerId.replaceAll('-', '_')),
+  ].filter((each): each is string => Boolean(each));
+}
+
+/** Parts of words are indexed for the title and brand only: in a long description they would match by chance. */
+export function termsOf(entry: SearchEntry): string[] {
+  const heading = foldThai(`${entry.title} ${entry.brand}`);
+  const text = `${heading} ${foldThai(entry.description)}`;
+  const words = [...thaiRunsOf(text).flatMap(allThaiWords), ...spacedWordsOf(text)];
+  return [
+    ...new Set([
+      EVERY_ENTRY,
+      ...filterTermsOf(entry),
+      ...words.map(wordTerm),
+      ...[entry.brand, ...words].flatMap(brandTermsOf),
+      ...thaiRunsOf(heading).flatMap(trigramsOf),
+      ...spacedWordsOf(heading).flatMap(prefixesOf),
+    ]),
+  ];
+}
+
+const wordMatch = (word: string, ...parts: Match[]): Match => ({
+  any: [wordTerm(word), ...brandTermsOf(word), ...parts],
+});
+
+const thaiWordMatch = (word: string) =>
+  word.length >= SHORTEST_TRIGRAM_WORD ? wordMatch(word, { all: trigramsOf(word) }) : wordMatch(word);
+
+function thaiRunMatch(run: string): Match {
+  const words = splitThai(run);
+  const wordByWord = { all: words.map(thaiWordMatch) };
+  return words.length > 1 ? { any: [wordByWord, thaiWordMatch(run)] } : wordByWord;
+}
+
+export function matchOf(filters: SearchFilters): Match {
+  const text = foldThai(filters.q ?? '');
+  const all = [
+    ...filterTermsOf(filters),
+    ...thaiRunsOf(text).map(thaiRunMatch),
+    ...spacedWordsOf(text).map((word) => wordMatch(word, term('pre', word))),
+  ];
+  return all.length > 0 ? { all } : EVERY_ENTRY;
+}
+
+export function writeMatch(match: Match, syntax: { quote: string; and: string; or: string }): string {
+  if (typeof match === 'string') return syntax.quote + match + syntax.quote;
+  const [parts, operator] = 'all' in match ? [match.all, syntax.and] : [match.any, syntax.or];
+  return `(${parts.map((part) => writeMatch(part, syntax)).join(` ${operator} `)})`;
+}
