@@ -1,0 +1,58 @@
+import { OpenAPIHandler } from '@orpc/openapi/fastify';
+import { type CallContext, router } from '@tackle/backend';
+import { API_PREFIX, Refusal, refusalBody } from '@tackle/core';
+import type { FastifyInstance } from 'fastify';
+import { authRoutes } from '../auth/routes';
+import { callContextOf, type Host } from '../host';
+import { languageOf } from './refusals';
+
+export async function apiRoutes(app: FastifyInstance, { host }: { host: Host }): Promise<void> {
+  const { backend, sessions, passwordCost } = host;
+  const handler = new OpenAPIHandler<CallContext>(
+    { ...router, auth: authRoutes(backend, sessions, passwordCost) },
+    {
+      clientInterceptors: [
+        ({ next }) =>
+          next().catch((error: unknown) => {
+            if (error instanceof Refusal) throw error;
+            backend.reportError(error);
+            throw new Refusal('INTERNAL_SERVER_ERROR');
+          }),
+      ],
+      interceptors: [
+        ({ next, request }) =>
+          next().catch((error: unknown) => {
+            // Anything else was thrown while the request was being decoded.
+            const refusal = error instanceof Refusal ? error : new Refusal('BAD_REQUEST');
+            const body = refusalBody(refusal, languageOf(request.headers['accept-language']));
+            return { matched: true, response: { status: refusal.status, headers: {}, body } };
+          }),
+      ],
+    },
+  );
+
+  // Every body is read as JSON, whatever its header says, and a move that takes no fields may have none.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null, {}) : parseJson(request, text, done),
+  );
+
+  let openApiDocument: Promise<object> | undefined;
+  app.get(`${API_PREFIX}/openapi.json`, () => {
+    openApiDocument ??= import('./openapi').then(({ describeApi }) => describeApi());
+    return openApiDocument;
+  });
+
+  app.route({
+    method: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    url: `${API_PREFIX}/*`,
+    async handler(request, reply) {
+      reply.header('cache-control', 'no-store');
+      const context = callContextOf(host, request);
+      const { matched } = await handler.handle(request, reply, { prefix: API_PREFIX, context });
+      if (!matched) throw new Refusal('NOT_FOUND');
+      return reply;
+    },
+  });
+}

@@ -1,0 +1,34 @@
+import cors from '@fastify/cors';
+import files from '@fastify/static';
+import { limits, MINUTE_MS } from '@tackle/core';
+import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { Host } from '../host';
+import { liveRoute } from '../live/socket';
+import { photoRoutes } from '../photos/routes';
+import { apiRoutes } from './api';
+import { refuseErrors } from './refusals';
+import { webAppRoutes } from './web-app';
+
+export async function buildApp(host: Host, log: FastifyBaseLogger): Promise<FastifyInstance> {
+  const refuseError = refuseErrors('BODY_TOO_LARGE');
+  const app = fastify({
+    loggerInstance: log,
+    bodyLimit: limits.jsonBodyBytes,
+    requestTimeout: 5 * MINUTE_MS,
+    frameworkErrors: refuseError,
+  });
+  app.setErrorHandler(refuseError);
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('x-content-type-options', 'nosniff');
+  });
+  // Calls carry a bearer token and no cookie, so another origin gains nothing that it does not already hold.
+  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+  await app.register(files, { serve: false });
+
+  app.get('/healthz', async () => ({ ok: true }));
+  await app.register(liveRoute, { host });
+  await app.register(photoRoutes, { host });
+  await app.register(apiRoutes, { host });
+  await webAppRoutes(app);
+  return app;
+}

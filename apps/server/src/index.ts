@@ -1,0 +1,4 @@
+export { grantAdminByUsername } from './auth/grant-admin';
+export { serve } from './serve';
+export { type RunningServer, type ServerOptions, startServer } from './server';
+export { OperatorError, readSettings, type Settings } from './settings';

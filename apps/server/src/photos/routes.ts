@@ -1,0 +1,55 @@
+import { addPhoto, newId, requireViewer } from '@tackle/backend';
+import { API_PREFIX, isPublicPurpose, limits, Refusal, readRequest, uploadQuery } from '@tackle/core';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+import { callContextOf, type Host } from '../host';
+import { refuseErrors } from '../http/refusals';
+
+interface FileRequest {
+  Params: { fileName: string };
+  Querystring: { expires?: unknown; signature?: unknown };
+}
+
+export async function photoRoutes(app: FastifyInstance, { host }: { host: Host }): Promise<void> {
+  const { backend, photos } = host;
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+  app.setErrorHandler(refuseErrors('PHOTO_TOO_LARGE'));
+  app.decorateRequest('uploaderId', '');
+
+  app.post<{ Body?: Buffer }>(
+    `${API_PREFIX}/media`,
+    {
+      bodyLimit: limits.photoBytes,
+      // Before the body is read, so that a guest cannot make the server buffer one.
+      async onRequest(request) {
+        request.setDecorator('uploaderId', (await requireViewer(callContextOf(host, request))).id);
+      },
+    },
+    async (request) => {
+      const { purpose } = readRequest(uploadQuery, { ...Object(request.query) });
+      // Loaded on first use, which keeps sharp out of start-up.
+      const { encodePhoto } = await import('./encode');
+      const { files, ...photo } = await encodePhoto(request.body ?? Buffer.alloc(0));
+      const id = newId(backend);
+      // The row comes first: if saving fails, the sweep finds the row and removes any part that was written.
+      const view = await addPhoto(backend, request.getDecorator<string>('uploaderId'), purpose, { id, ...photo });
+      await photos.save(id, isPublicPurpose(purpose), files);
+      return view;
+    },
+  );
+
+  function send(reply: FastifyReply, fileName: string, isPublic: boolean) {
+    const path = photos.pathOf(fileName, isPublic);
+    if (!path) throw new Refusal('NOT_FOUND');
+    return reply
+      .header('cache-control', isPublic ? 'public, max-age=31536000, immutable' : 'private, no-store')
+      .sendFile(path, photos.root, { cacheControl: false });
+  }
+
+  app.get<FileRequest>('/media/:fileName', ({ params }, reply) => send(reply, params.fileName, true));
+
+  app.get<FileRequest>('/media/private/:fileName', ({ params, query }, reply) => {
+    if (!photos.isSigned(params.fileName, query)) throw new Refusal('FORBIDDEN');
+    return send(reply, params.fileName, false);
+  });
+}

@@ -1,0 +1,74 @@
+import { resolve } from 'node:path';
+import type { MarketSettings } from '@tackle/backend';
+import { parseBillerId, parsePromptPayId, TEST_PAYEE } from '@tackle/core';
+
+/** A fault that the operator can mend. It is shown as one line, with no stack. */
+export class OperatorError extends Error {}
+
+export interface Settings {
+  host: string;
+  port: number;
+  dataDir: string;
+  databaseUrl?: string;
+  publicUrl?: string;
+  secretKey?: string;
+  market: MarketSettings;
+}
+
+type Environment = Record<string, string | undefined>;
+
+const SHORTEST_KEY = 32;
+
+const matching = (pattern: RegExp) => (text: string) => (pattern.test(text) ? text : undefined);
+
+const parsePort = (text: string) => (/^\d+$/.test(text) && Number(text) <= 65_535 ? Number(text) : undefined);
+
+function parseBasisPoints(text: string): number | undefined {
+  const percent = /^\d{1,3}(\.\d{1,2})?\s*%?$/.test(text) ? Number.parseFloat(text) : Number.NaN;
+  return percent <= 100 ? Math.round(percent * 100) : undefined;
+}
+
+function parseOrigin(text: string): string | undefined {
+  const url = URL.parse(text);
+  return url && /^https?:$/.test(url.protocol) && url.href === `${url.origin}/` ? url.origin : undefined;
+}
+
+export function readSettings(environment: Environment): Settings {
+  // The value is left out of the message, since some are secrets.
+  function read<Value>(name: string, parse: (text: string) => Value | undefined, expected: string): Value | undefined {
+    const text = environment[name]?.trim();
+    if (!text) return undefined;
+    const value = parse(text);
+    if (value === undefined) throw new OperatorError(`${name} must be ${expected}.`);
+    return value;
+  }
+
+  const plainId = read(
+    'PROMPTPAY_ID',
+    parsePromptPayId,
+    'a Thai mobile number, a 13-digit national or tax ID with a valid check digit, or a 15-digit e-wallet ID',
+  );
+  const billerId = read('PROMPTPAY_BILLER_ID', parseBillerId, 'the 15-digit biller ID that the bank issued');
+  if (plainId && billerId) throw new OperatorError('Set PROMPTPAY_ID or PROMPTPAY_BILLER_ID, not both.');
+  const payee = plainId ?? billerId;
+
+  return {
+    host: read('HOST', matching(/^[\w.:-]+$/), 'a host name or an IP address') ?? '127.0.0.1',
+    port: read('PORT', parsePort, 'a whole number from 0 to 65535') ?? 3000,
+    dataDir: resolve(environment.DATA_DIR?.trim() || 'data'),
+    databaseUrl: read('DATABASE_URL', matching(/^postgres(ql)?:\/\//), 'a postgres:// URL, or unset for SQLite'),
+    publicUrl: read('PUBLIC_URL', parseOrigin, 'an http(s) address with no path, such as https://shop.example'),
+    secretKey: read(
+      'SECRET_KEY',
+      (text) => (text.length >= SHORTEST_KEY ? text : undefined),
+      `at least ${SHORTEST_KEY} random characters`,
+    ),
+    market: {
+      mode: payee ? 'live' : 'test',
+      payee: payee ?? TEST_PAYEE,
+      payeeName: read('PAYEE_NAME', matching(/^.{1,80}$/), 'at most 80 characters') ?? null,
+      feeBasisPoints:
+        read('PLATFORM_FEE_PERCENT', parseBasisPoints, 'a number from 0 to 100 with at most two decimals') ?? 0,
+    },
+  };
+}
