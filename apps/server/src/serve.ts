@@ -9,11 +9,7 @@ export async function serve(settings: Settings): Promise<RunningServer> {
   console.log(`Serving at ${settings.publicUrl ?? server.url} (${mode})`);
   if (!isWebAppBuilt()) console.log('The web app is not built, so only the API is served. `npm start` builds it.');
 
-  let closing: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => {
-      closing ??= server.close();
-    });
-  }
+  const stopAsked = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  stopAsked.then(server.close).catch(server.backend.reportError);
   return server;
 }
