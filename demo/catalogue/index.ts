@@ -1,0 +1,12 @@
+import { accessories } from './accessories';
+import type { Item } from './item';
+import { lines } from './lines';
+import { lures } from './lures';
+import { reels } from './reels';
+import { rods } from './rods';
+
+const items = { ...reels, ...rods, ...lures, ...lines, ...accessories };
+
+export type { Item };
+export type ItemName = keyof typeof items;
+export const catalogue: Record<ItemName, Item> = items;
