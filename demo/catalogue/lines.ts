@@ -86,4 +86,16 @@ export const lines = {
     listedDaysAgo: 26,
     look: ['lineSpool', 'lemon', 'blueMat', -12],
   },
+  seaknight: {
+    title: 'สายพีอีซีไนท์ ถัก8 PE3 300เมตร สีแดง',
+    description: 'แรงดึง 40 lb แบ่งกรอรอกเบทได้สามตัว คุ้มสำหรับสายตีกบ',
+    category: 'line',
+    brand: 'SeaKnight',
+    condition: 'new',
+    priceBaht: 320,
+    shippingBaht: 30,
+    shop: 'frogHouse',
+    listedDaysAgo: 8.2,
+    look: ['lineSpool', 'crimson', 'mustard', -16],
+  },
 } satisfies Record<string, Item>;

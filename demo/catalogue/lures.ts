@@ -220,4 +220,16 @@ export const lures = {
     listedDaysAgo: 18,
     look: ['crankbait', 'sardine', 'pine', -14],
   },
+  grubs: {
+    title: 'ปลายางStorm 4นิ้ว สีส้มกากเพชร งานกะพง',
+    description: 'แพ็ค 5 ตัว พร้อมหัวจิ๊ก 10 กรัมหนึ่งหัว เห็นชัดในน้ำขุ่น',
+    category: 'lure',
+    brand: 'Storm',
+    condition: 'new',
+    priceBaht: 190,
+    shippingBaht: 30,
+    shop: 'andaman',
+    listedDaysAgo: 6.8,
+    look: ['softBaits', 'sunset', 'slate', 14],
+  },
 } satisfies Record<string, Item>;

@@ -11,7 +11,7 @@ export const reels = {
     shippingBaht: 50,
     shop: 'seller',
     listedDaysAgo: 0.02,
-    look: ['spinningReel', 'silverGold', 'sand', -6],
+    look: ['spinningReel', 'silverGold', 'slate', -6],
     photoCount: 4,
   },
   tatula: {
@@ -63,7 +63,7 @@ export const reels = {
     shippingBaht: 0,
     shop: 'oldTackle',
     listedDaysAgo: 3.2,
-    look: ['spinningReel', 'gunmetal', 'blueMat', 4],
+    look: ['spinningReel', 'gunmetal', 'sand', 4],
     photoCount: 4,
   },
   curado: {
@@ -139,7 +139,7 @@ export const reels = {
     shippingBaht: 50,
     shop: 'seller',
     listedDaysAgo: 12,
-    look: ['spinningReel', 'blackRed', 'sky', 0],
+    look: ['spinningReel', 'violet', 'sky', 0],
     photoCount: 2,
   },
   fuego: {
@@ -189,5 +189,17 @@ export const reels = {
     shop: 'oldTackle',
     listedDaysAgo: 26,
     look: ['roundReel', 'silverGold', 'mat', 8],
+  },
+  darkWolf: {
+    title: 'รอกเบทBFS Tsurinoya Dark Wolf หมุนซ้าย สปูลตื้น',
+    description: 'ตีเหยื่อ 2-3 กรัมออกสบาย มีคลิกเบรก รอยน้อยมาก',
+    category: 'reel',
+    brand: 'Tsurinoya',
+    condition: 'like_new',
+    priceBaht: 1350,
+    shippingBaht: 45,
+    shop: 'streamside',
+    listedDaysAgo: 5.6,
+    look: ['leftBaitcaster', 'pearl', 'mat', 12],
   },
 } satisfies Record<string, Item>;

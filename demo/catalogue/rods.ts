@@ -37,7 +37,7 @@ export const rods = {
     shippingBaht: 100,
     shop: 'streamside',
     listedDaysAgo: 2.4,
-    look: ['spinningRod', 'forest', 'pine', 4],
+    look: ['spinningRod', 'forest', 'studio', 4],
     photoCount: 2,
   },
   grappler: {
@@ -124,5 +124,17 @@ export const rods = {
     shop: 'andaman',
     listedDaysAgo: 26,
     look: ['spinningRod', 'crimson', 'slate', 0],
+  },
+  oldPole: {
+    title: 'ชิงหลิว3.6ม. มือสอง เหมาะกับมือใหม่',
+    description: 'ข้อไม่ติด ปลายเดิม สีด้ามซีดจากแดด มีซองให้',
+    category: 'rod',
+    brand: 'Pioneer',
+    condition: 'fair',
+    priceBaht: 250,
+    shippingBaht: 60,
+    shop: 'riverside',
+    listedDaysAgo: 11.5,
+    look: ['pole', 'sardine', 'pine', 5],
   },
 } satisfies Record<string, Item>;
