@@ -6,6 +6,7 @@ import type { Host } from '../host';
 import { liveRoute } from '../live/socket';
 import { photoRoutes } from '../photos/routes';
 import { apiRoutes } from './api';
+import { dropConnectionsOnClose } from './closing';
 import { refuseErrors } from './refusals';
 import { webAppRoutes } from './web-app';
 
@@ -18,6 +19,7 @@ export async function buildApp(host: Host, log: FastifyBaseLogger): Promise<Fast
     frameworkErrors: refuseError,
   });
   app.setErrorHandler(refuseError);
+  dropConnectionsOnClose(app);
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('x-content-type-options', 'nosniff');
   });
