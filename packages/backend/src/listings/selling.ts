@@ -53,8 +53,7 @@ export async function publishListing(
   return id;
 }
 
-async function lockOwnUnit(tx: Tx, sellerId: string, id: string): Promise<Unit> {
-  const unit = await lockUnit(tx, id);
+function requireChangeable(unit: Unit, sellerId: string): Unit {
   if (unit.product.deletedAt !== null) throw new Refusal('NOT_FOUND');
   if (unit.product.sellerId !== sellerId) throw new Refusal('FORBIDDEN');
   if (unit.status === 'reserved') throw new Refusal('LISTING_HAS_ORDER');
@@ -67,7 +66,7 @@ export async function editListing(
   id: string,
   { photoUrls, ...fields }: Partial<ListingFields>,
 ) {
-  const unit = await lockOwnUnit(tx, sellerId, id);
+  const unit = requireChangeable(await lockUnit(tx, id), sellerId);
   if (unit.status === 'sold') throw new Refusal('ITEM_UNAVAILABLE');
   const photos = photoUrls && (await listingPhotos(tx, sellerId, photoUrls));
   const product = await tx.db
@@ -80,16 +79,18 @@ export async function editListing(
   await announceChange(tx, unit, { ...unit, product });
 }
 
-/** The rows stay, because past orders refer to them. */
+/** The rows stay, because past orders refer to them. A repeat succeeds and changes nothing. */
 export async function deleteListing(tx: Tx, sellerId: string, id: string): Promise<void> {
-  const unit = await lockOwnUnit(tx, sellerId, id);
+  const unit = await lockUnit(tx, id);
+  if (unit.product.deletedAt !== null && unit.product.sellerId === sellerId) return;
+  requireChangeable(unit, sellerId);
   await changeStatus(tx, unit, unit.status === 'sold' ? 'sold' : 'removed');
   await tx.db.updateTable('products').set({ deletedAt: tx.now() }).where('id', '=', unit.product.id).execute();
   await holdPhotos(tx, unit.product.id, []);
 }
 
 export async function relist(tx: Tx, sellerId: string, id: string): Promise<void> {
-  const unit = await lockOwnUnit(tx, sellerId, id);
+  const unit = requireChangeable(await lockUnit(tx, id), sellerId);
   if (unit.status === 'sold') throw new Refusal('ITEM_UNAVAILABLE');
   await changeStatus(tx, unit, 'active');
   tx.signal({ topic: 'orders', userId: sellerId });
