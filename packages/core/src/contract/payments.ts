@@ -1,8 +1,8 @@
-import { type InferType, number, object } from 'yup';
+import { type InferType, object } from 'yup';
 import { transferFlags } from '../enums';
 import { limits } from '../limits';
 import { compactCode } from '../thai/text';
-import { id, line, paging, problem, satang } from '../validation/fields';
+import { id, integer, line, paging, problem, satang } from '../validation/fields';
 import { orderCardView, orderView } from './orders';
 import { byId, is, nothing, pageOf, route } from './route';
 
@@ -11,7 +11,7 @@ const EARLIEST_TRANSFER_MS = Date.UTC(2000, 0, 1);
 
 export const transferRequest = object({
   amountSatang: satang(limits.transferSatang).required(),
-  receivedAt: number().typeError(problem('time')).integer().min(EARLIEST_TRANSFER_MS, problem('time')).required(),
+  receivedAt: integer().typeError(problem('time')).min(EARLIEST_TRANSFER_MS, problem('time')).required(),
   rawRef: line(limits.bankReference).required(),
   payRef: line({ ...limits.bankReference, min: 0 })
     .transform((value: unknown) => (typeof value === 'string' ? compactCode(value) : value))

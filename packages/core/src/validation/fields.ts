@@ -44,15 +44,16 @@ export const paragraph = (range: Range) => sizedText(range, (typed) => visibleOr
 export const code = (range: Range) =>
   sizedText(range, compactCode).matches(/^[A-Z0-9]*$/, problem('letters_and_digits'));
 
-export const whole = ({ min, max }: Range) =>
-  number().integer().min(min, problem('too_small')).max(max, problem('too_large'));
+// yup would read a list, such as [12, 50], as its first number.
+export const integer = () =>
+  number()
+    .transform((value: unknown, given: unknown) => (Array.isArray(given) ? Number.NaN : value))
+    .integer();
+
+export const whole = ({ min, max }: Range) => integer().min(min, problem('too_small')).max(max, problem('too_large'));
 
 export const satang = ({ min, max }: Range = { min: 0, max: Number.MAX_SAFE_INTEGER }) =>
-  number()
-    .typeError(problem('amount'))
-    .integer()
-    .min(min, problem('amount_too_small'))
-    .max(max, problem('amount_too_large'));
+  integer().typeError(problem('amount')).min(min, problem('amount_too_small')).max(max, problem('amount_too_large'));
 
 export const choice = <Value extends string>(values: readonly Value[]) => string<Value>().oneOf(values);
 
