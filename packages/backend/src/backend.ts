@@ -1,7 +1,7 @@
 import type { Mode, Notification, Payee, PrivateTopic, PublicTopic } from '@tackle/core';
 import type { Kysely } from 'kysely';
 import type { Tables } from './database/tables';
-import type { SearchIndex } from './search/search-index';
+import type { SearchIndex } from './search';
 
 export type Db = Kysely<Tables>;
 
