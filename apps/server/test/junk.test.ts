@@ -1,0 +1,163 @@
+import { limits } from '@tackle/core';
+import { expect } from 'vitest';
+import { type Market, PASSWORD } from '../../../testkit/market';
+import type { RawRequest } from '../../../testkit/raw-http';
+import { call } from '../../../testkit/raw-http';
+import { test } from '../../../testkit/server-test';
+import { ADDRESS, enterTransfer, listingFields, publish, saleAt, shipmentOf, transferOf } from '../../../testkit/trade';
+
+/** As JSON text, since some of these cannot be made by `JSON.stringify`. */
+const JUNK = [
+  'null',
+  'true',
+  '-1',
+  '1e999',
+  '9007199254740993',
+  '""',
+  '"abc\\u0000def"',
+  '"abcde\\ud800"',
+  `"${'ก'.repeat(5000)}"`,
+  '[null,{}]',
+  '{"toString":1,"constructor":2,"length":1e9}',
+  `${'['.repeat(20_000)}${']'.repeat(20_000)}`,
+];
+
+const JUNK_IN_ADDRESS = [
+  '%00',
+  '%',
+  '%E0%B8',
+  '%ED%A0%80',
+  '-1',
+  '1e999',
+  '9'.repeat(15),
+  `${'9'.repeat(15)}.${'9'.repeat(15)}`,
+  '9'.repeat(400),
+  'constructor',
+  "'%22%5C",
+  `a${'%F0%A0%80%80'.repeat(40)}`,
+];
+
+/** The server may accept or refuse. It may not fail, and a refusal has a code and words. */
+async function expectHandled(market: Market, route: string, request: RawRequest) {
+  const { status, body } = await call(market, route, request);
+  const sent = `${route} ${request.body ?? ''}`.slice(0, 300);
+  expect(status, sent).toBeLessThan(500);
+  if (status !== 200) expect(body, sent).toMatchObject({ code: expect.any(String), message: expect.any(String) });
+}
+
+const SLOT = '<junk>';
+
+/** The request with each field in turn, nested ones too, replaced by the slot. */
+function slotted(valid: unknown): unknown[] {
+  if (Array.isArray(valid)) return [SLOT, [SLOT]];
+  if (typeof valid !== 'object' || valid === null) return [SLOT];
+  const inFields = Object.entries(valid).flatMap(([key, value]) =>
+    slotted(value).map((each) => ({ ...valid, [key]: each })),
+  );
+  return [SLOT, ...inFields];
+}
+
+type Target = { route: string; as?: RawRequest['as']; valid: object };
+
+const targets: Record<string, (market: Market) => Promise<Target>> = {
+  'sign-up': async () => ({ route: 'POST /auth/sign-up', valid: { username: 'junk', password: PASSWORD } }),
+  'sign-in': async () => ({ route: 'POST /auth/sign-in', valid: { username: 'junk', password: PASSWORD } }),
+  refresh: async () => ({ route: 'POST /auth/refresh', valid: { refreshToken: 'x' } }),
+  'sign-out': async () => ({ route: 'POST /auth/sign-out', valid: { refreshToken: 'x' } }),
+  async profile(market) {
+    const valid = { displayName: 'สมชาย', phone: '0812345678', acceptTerms: true, bio: '', avatarUrl: null };
+    return { route: 'PATCH /me', as: await market.trader(), valid };
+  },
+  async publish(market) {
+    const as = await market.trader();
+    return { route: 'POST /listings', as, valid: { ...(await listingFields(as)), requestId: undefined } };
+  },
+  async edit(market) {
+    const as = await market.trader();
+    return { route: `PATCH /listings/${(await publish(as)).id}`, as, valid: await listingFields(as) };
+  },
+  async checkout(market) {
+    const { id } = await publish(await market.trader());
+    const valid = { listingId: id, expectedTotalSatang: 125_000, shipAddress: { ...ADDRESS, line2: '' } };
+    return { route: 'POST /orders', as: await market.trader(), valid };
+  },
+  async ship(market) {
+    const { seller, id } = await saleAt(market, 'paid');
+    return { route: `POST /orders/${id}/ship`, as: seller, valid: await shipmentOf(seller) };
+  },
+  async review(market) {
+    const { buyer, id } = await saleAt(market, 'completed');
+    return { route: `POST /orders/${id}/review`, as: buyer, valid: { stars: 5, comment: '' } };
+  },
+  async transfer(market) {
+    const valid = { ...transferOf(market, 100, 'REF'), senderRef: '' };
+    return { route: 'POST /admin/payments', as: await market.staff(), valid };
+  },
+  async match(market) {
+    const { id } = await enterTransfer(market, 100);
+    return { route: `POST /admin/payments/${id}/match`, as: await market.staff(), valid: { orderId: 'x' } };
+  },
+  'mark read': async (market) => ({
+    route: 'POST /notifications/read',
+    as: await market.trader(),
+    valid: { targetId: 'x' },
+  }),
+};
+
+test.for(Object.entries(targets))('junk in any field of %s gives no 5xx', async ([, prepare], { market }) => {
+  const { route, as, valid } = await prepare(market);
+  const oddKeys = ['constructor', 'toString', '__proto__'].map((key) => ({ ...valid, [key]: SLOT }));
+
+  for (const template of [...slotted(valid), ...oddKeys]) {
+    const bodies = JUNK.map((junk) => JSON.stringify(template).replace(`"${SLOT}"`, junk));
+    await Promise.all(bodies.map((body) => expectHandled(market, route, { as, body })));
+  }
+});
+
+test('junk in a path, a query or a cursor gives no 5xx', async ({ market }) => {
+  const as = await market.staff();
+  const searchFields = ['q', 'brand', 'category', 'sellerId', 'minPriceSatang', 'maxPriceSatang', 'limit', 'cursor'];
+  const oddKeys = ['q[toString]', 'q[]', 'q[999999999]', '__proto__[q]', 'constructor', `q${'[a]'.repeat(2000)}`];
+  const lists = ['/orders', '/notifications', '/me/listings', '/admin/payments', `/users/${as.id}/reviews`];
+  const routes = [
+    ...[...searchFields, ...oddKeys].map((key) => `GET /listings?${key}=${SLOT}`),
+    ...['price_asc', 'price_desc'].map((sort) => `GET /listings?sort=${sort}&cursor=${SLOT}`),
+    ...lists.map((path) => `GET ${path}?cursor=${SLOT}`),
+    ...['/listings', '/orders', '/users', ''].map((path) => `GET ${path}/${SLOT}`),
+    `GET /brands?q=${SLOT}`,
+    `GET /areas?postcode=${SLOT}`,
+    `GET /admin/payments/${SLOT}/candidates`,
+    `DELETE /listings/${SLOT}`,
+    `POST /orders/${SLOT}/cancel`,
+    `POST /media?purpose=${SLOT}`,
+    `GET /../../media/${SLOT}`,
+    `GET /../../media/private/${SLOT}?expires=${SLOT}&signature=${SLOT}`,
+  ];
+
+  for (const route of routes) {
+    await Promise.all(JUNK_IN_ADDRESS.map((junk) => expectHandled(market, route.replaceAll(SLOT, junk), { as })));
+  }
+});
+
+test('a body that is not JSON is refused, whatever its header claims', async ({ market }) => {
+  const types = ['application/json', 'text/plain', 'multipart/form-data', 'text/event-stream', 'nonsense', ''];
+  for (const type of types) {
+    for (const body of ['{"username":', 'username=a', Buffer.from([0xff, 0xfe, 0])]) {
+      const reply = await call(market, 'POST /auth/sign-in', { body, headers: { 'content-type': type } });
+      expect(reply, `${type} ${body}`).toMatchObject({ status: 400, body: { code: 'BAD_REQUEST' } });
+    }
+  }
+});
+
+test('a body one byte over the limit is refused', async ({ market }) => {
+  const as = await market.trader();
+  const send = (bytes: number) => call(market, 'PATCH /me', { as, body: '{}'.padEnd(bytes) });
+
+  expect(await send(limits.jsonBodyBytes)).toMatchObject({ status: 200 });
+  expect(await send(limits.jsonBodyBytes + 1)).toMatchObject({ status: 413, body: { code: 'BODY_TOO_LARGE' } });
+});
+
+test('text that a database cannot hold is cleaned, not lost', async ({ market }) => {
+  const listing = await publish(await market.trader(), { title: 'Stel\u0000la \ud800 reel', description: 'a\r\nb' });
+  expect(listing).toMatchObject({ title: 'Stella \ufffd reel', description: 'a\nb' });
+});
