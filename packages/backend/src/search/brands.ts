@@ -1,5 +1,5 @@
 import { foldThai } from '@tackle/core';
-import vocabulary from './vocabulary.json';
+import vocabulary from './vocabulary.json' with { type: 'json' };
 
 const spellingOf = (typed: string) => foldThai(typed).replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 

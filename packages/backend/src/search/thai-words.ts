@@ -1,5 +1,5 @@
 import { foldThai } from '@tackle/core';
-import vocabulary from './vocabulary.json';
+import vocabulary from './vocabulary.json' with { type: 'json' };
 
 const THAI_RUN = /[\u0e01-\u0e2e\u0e30-\u0e3a\u0e40-\u0e45\u0e47-\u0e4e]+/g;
 const LEADING_VOWEL = /[\u0e40-\u0e44]/;
