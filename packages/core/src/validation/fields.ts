@@ -64,7 +64,7 @@ export const phone = () =>
 
 export const postcode = () => cleaned(compactCode).matches(/^\d{5}$/, problem('postcode'));
 
-export const photoUrl = () => string().max(500, problem('photo_unknown'));
+export const photoUrl = () => string().min(1, problem('photo_required')).max(500, problem('photo_unknown'));
 
 export const photoUrls = ({ min, max }: Range) =>
   array(photoUrl().required())

@@ -1,0 +1,1 @@
+export { StorefrontScreen as default } from '@/features/storefront/storefront-screen';

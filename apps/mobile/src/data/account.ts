@@ -1,0 +1,18 @@
+import { useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { auth } from '@/services';
+import { reads } from './reads';
+
+export const useSubject = (): string | null => useSyncExternalStore(auth.onChange, auth.subject);
+
+export const useMeQuery = () => useQuery({ ...reads.me(), enabled: useSubject() !== null });
+
+/** Undefined for a guest, and while loading. */
+export const useMe = () => useMeQuery().data;
+
+export function useCounts() {
+  const me = useMe();
+  return useQuery({ ...reads.counts(me?.role === 'admin'), enabled: me !== undefined }).data;
+}
+
+export const useSite = () => useQuery(reads.site()).data;

@@ -1,0 +1,102 @@
+import { languages, type Me } from '@tackle/core';
+import { Fragment } from 'react';
+import { useCounts } from '@/data/account';
+import { NotificationBell } from '@/features/notifications/bell';
+import { PersonSummary } from '@/features/storefront/person-summary';
+import { useText } from '@/i18n';
+import { appearances, usePreferences } from '@/platform/preferences';
+import { auth } from '@/services';
+import { CountBadge } from '@/ui/badge';
+import { ChipGroup } from '@/ui/choices';
+import { ConfirmButton } from '@/ui/confirm-button';
+import { FieldFrame } from '@/ui/form/fields';
+import { ChevronRight, Landmark, LogOut, Pencil, Store, Tag } from '@/ui/icons';
+import { Card, Divider } from '@/ui/layout';
+import { Body, Screen } from '@/ui/screen';
+import { Icon, Text } from '@/ui/text';
+import { Touch } from '@/ui/touch';
+import { WithAccount } from './with-account';
+
+function Menu({ me }: { me: Me }) {
+  const { t } = useText();
+  const counts = useCounts();
+  const staffLink = {
+    href: '/staff/payments',
+    icon: Landmark,
+    label: t('staff.title'),
+    count: counts?.unmatchedTransfers,
+  };
+  const links = [
+    ...(me.role === 'admin' ? [staffLink] : []),
+    { href: '/my-listings', icon: Tag, label: t('selling.myListings'), count: 0 },
+    { href: `/users/${me.id}`, icon: Store, label: t('account.myStorefront'), count: 0 },
+    { href: '/profile', icon: Pencil, label: t('account.editProfile'), count: 0 },
+  ];
+  return (
+    <Card gap={0} style={{ paddingVertical: 0 }}>
+      {links.map(({ href, icon, label, count }, index) => (
+        <Fragment key={href}>
+          {index > 0 && <Divider />}
+          <Touch href={href} style={{ minHeight: 54, flexDirection: 'row', alignItems: 'center', gap: 12 }}>
+            <Icon icon={icon} color="primary" />
+            <Text grow>{label}</Text>
+            <CountBadge count={count} />
+            <Icon icon={ChevronRight} color="muted" />
+          </Touch>
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+function Settings() {
+  const { t, language } = useText();
+  const { appearance } = usePreferences();
+  return (
+    <Card>
+      <FieldFrame label={t('account.language')}>
+        <ChipGroup
+          label={t('account.language')}
+          options={languages.map((value) => ({ value, label: t(`common.language.${value}`) }))}
+          value={language}
+          onChange={(chosen) => usePreferences.setState({ language: chosen })}
+        />
+      </FieldFrame>
+      <FieldFrame label={t('account.appearance')}>
+        <ChipGroup
+          label={t('account.appearance')}
+          options={appearances.map((value) => ({ value, label: t(`account.appearances.${value}`) }))}
+          value={appearance}
+          onChange={(chosen) => usePreferences.setState({ appearance: chosen })}
+        />
+      </FieldFrame>
+    </Card>
+  );
+}
+
+export function MeScreen() {
+  const { t } = useText();
+  const signOut = {
+    title: t('account.signOutQuestion'),
+    consequence: t('account.signOutConsequence'),
+    confirmLabel: t('account.signOut'),
+    destructive: true,
+    onConfirm: auth.signOut,
+  };
+  return (
+    <Screen title={t('nav.me')} actions={<NotificationBell />}>
+      <WithAccount>
+        {(me) => (
+          <Body>
+            <Card>
+              <PersonSummary person={me} large />
+            </Card>
+            <Menu me={me} />
+            <Settings />
+            <ConfirmButton icon={LogOut} label={t('account.signOut')} question={signOut} />
+          </Body>
+        )}
+      </WithAccount>
+    </Screen>
+  );
+}

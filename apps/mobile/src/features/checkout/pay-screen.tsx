@@ -1,0 +1,153 @@
+import { limits, MINUTE_MS, type Order, type Site } from '@tackle/core';
+import { useQuery } from '@tanstack/react-query';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
+import type { View } from 'react-native';
+import { change } from '@/data/query-client';
+import { reads } from '@/data/reads';
+import { useTicker } from '@/data/timing';
+import { WithAccount } from '@/features/account/with-account';
+import { CancelButton } from '@/features/orders/order-actions';
+import { useOrder } from '@/features/orders/use-order';
+import { useText } from '@/i18n';
+import { formatCountdown } from '@/i18n/dates';
+import { savePicture } from '@/platform/save-picture';
+import { api } from '@/services';
+import { Button } from '@/ui/button';
+import { CircleCheck, CircleX, Clock, Download, FlaskConical } from '@/ui/icons';
+import { Card, Row, Split } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Body, BottomBar, Screen } from '@/ui/screen';
+import { Empty, Loaded } from '@/ui/states';
+import { Icon, Text } from '@/ui/text';
+import { useIsWide } from '@/ui/theme';
+import { toast } from '@/ui/toast';
+import { QrCard } from './qr-card';
+
+const steps = ['save', 'scan', 'return'] as const;
+const HURRY_MS = 5 * MINUTE_MS;
+
+function Countdown({ remainingMs }: { remainingMs: number }) {
+  const { t } = useText();
+  const ink = remainingMs < HURRY_MS ? 'danger' : 'text';
+  return (
+    <Row wrap style={{ justifyContent: 'center' }}>
+      <Icon icon={Clock} color={ink} />
+      <Text color="muted">{t('checkout.timeLeft')}</Text>
+      <Text role="timer" variant="title" color={ink} style={{ fontVariant: ['tabular-nums'] }}>
+        {formatCountdown(remainingMs)}
+      </Text>
+    </Row>
+  );
+}
+
+function Payment({ order, site, remainingMs }: { order: Order; site: Site; remainingMs: number }) {
+  const { t, date } = useText();
+  const isWide = useIsWide();
+  const card = useRef<View>(null);
+
+  async function saveQr() {
+    const outcome = card.current && (await savePicture(card.current, `promptpay-${order.payRef}`).catch(() => null));
+    if (outcome !== 'shared')
+      toast(outcome ? { message: t('checkout.qrSaved') } : { message: t('checkout.qrNotSaved'), failed: true });
+  }
+  const save = <Button kind="main" icon={Download} label={t('checkout.saveQr')} onPress={saveQr} />;
+
+  const main = (
+    <>
+      <Countdown remainingMs={remainingMs} />
+      <QrCard ref={card} order={order} site={site} />
+    </>
+  );
+  const aside = (
+    <>
+      {site.mode === 'test' && (
+        <Notice tone="warning" icon={FlaskConical} text={t('checkout.simulateHint')}>
+          <Button
+            kind="solid"
+            label={t('checkout.simulate')}
+            onPress={() => change(api.payments.simulate({ id: order.id }))}
+          />
+        </Notice>
+      )}
+      <Card title={t('checkout.howToPay')} gap={8}>
+        {steps.map((step, index) => (
+          <Row key={step} top gap={12}>
+            <Text variant="strong" color="primary">
+              {index + 1}
+            </Text>
+            <Text grow>{t(`checkout.steps.${step}`)}</Text>
+          </Row>
+        ))}
+        {isWide && save}
+      </Card>
+      <Notice text={t('checkout.afterPaying', { date: date(order.serverTime + limits.confirmWithinMs) })} />
+      <CancelButton order={order} />
+    </>
+  );
+  return (
+    <>
+      <Body width="wide">
+        <Split main={main} aside={aside} />
+      </Body>
+      {!isWide && <BottomBar>{save}</BottomBar>}
+    </>
+  );
+}
+
+function Outcome({ order }: { order: Order }) {
+  const { t, dateTime } = useText();
+  const viewOrder = () => router.dismissTo(`/orders/${order.id}`);
+  if (order.shipBy !== null) {
+    return (
+      <Empty
+        icon={CircleCheck}
+        tone="success"
+        title={t('orders.state.paid')}
+        text={t('checkout.paidText', { time: dateTime(order.shipBy) })}
+      >
+        <Button kind="main" label={t('orders.view')} onPress={viewOrder} />
+      </Empty>
+    );
+  }
+  const withdrawn = order.timeline.some(({ move }) => move === 'cancel_unpaid');
+  return (
+    <Empty
+      icon={CircleX}
+      tone="neutral"
+      title={withdrawn ? t('orders.event.cancel_unpaid') : t('checkout.expired')}
+      text={t('orders.next.cancelled.buyer')}
+    >
+      <Button label={t('checkout.backToListing')} onPress={() => router.dismissTo(`/listings/${order.listingId}`)} />
+    </Empty>
+  );
+}
+
+function PayOrder({ id }: { id: string }) {
+  const query = useOrder(id);
+  const site = useQuery(reads.site());
+  const sinceReadMs = useTicker(1000) - query.dataUpdatedAt;
+  return (
+    <Loaded query={query}>
+      {(order) => {
+        // Counted on the server's clock, since a phone's may be wrong.
+        const remainingMs = order.expiresAt - order.serverTime - sinceReadMs;
+        if (order.viewerRole !== 'buyer' || (order.paidAt !== null && order.state !== 'paid'))
+          return <Redirect href={`/orders/${id}`} />;
+        if (order.state !== 'awaiting_payment' || remainingMs <= 0) return <Outcome order={order} />;
+        return (
+          <Loaded query={site}>{(data) => <Payment order={order} site={data} remainingMs={remainingMs} />}</Loaded>
+        );
+      }}
+    </Loaded>
+  );
+}
+
+export function PayScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Screen title={useText().t('checkout.payTitle')} backTo={`/orders/${id}`} width="wide">
+      <WithAccount>{() => <PayOrder id={id} />}</WithAccount>
+    </Screen>
+  );
+}

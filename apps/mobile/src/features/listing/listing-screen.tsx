@@ -1,0 +1,157 @@
+import { formatBaht, type Listing } from '@tackle/core';
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { useMe } from '@/data/account';
+import { reads } from '@/data/reads';
+import { PersonSummary } from '@/features/storefront/person-summary';
+import { useText } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Gallery } from '@/ui/gallery';
+import { Pencil, ShieldCheck, Store } from '@/ui/icons';
+import { Card, Column, Fact, Row, Split } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Body, BottomBar, Screen } from '@/ui/screen';
+import { Bone, Loaded, Skeleton } from '@/ui/states';
+import { Heading, Text } from '@/ui/text';
+import { GUTTER, useIsWide } from '@/ui/theme';
+import { StatusBadge } from './status-badge';
+
+function Purchase({ listing }: { listing: Listing }) {
+  const { t } = useText();
+  const isMine = useMe()?.id === listing.sellerId;
+  const { id, status, openOrderId } = listing;
+  const buttonStyle = { flexGrow: 1, minWidth: 140 };
+  return (
+    <Row gap={16} wrap>
+      <Column gap={0}>
+        <Text variant="caption" color="muted">
+          {t('listing.totalWithShipping')}
+        </Text>
+        <Text variant="title">{formatBaht(listing.priceSatang + listing.shippingSatang)}</Text>
+      </Column>
+      {openOrderId ? (
+        <Button kind="main" label={t('orders.view')} href={`/orders/${openOrderId}`} style={buttonStyle} />
+      ) : (
+        <Button
+          kind="main"
+          label={t('listing.buy')}
+          href={`/listings/${id}/checkout`}
+          disabled={isMine || status !== 'active'}
+          style={buttonStyle}
+        />
+      )}
+    </Row>
+  );
+}
+
+function Summary({ listing }: { listing: Listing }) {
+  const { t } = useText();
+  const isMine = useMe()?.id === listing.sellerId;
+  const { shippingSatang, status } = listing;
+  return (
+    <Column gap={8}>
+      <Heading variant="title" selectable>
+        {listing.title}
+      </Heading>
+      <Row gap={10} wrap>
+        <Text variant="display">{formatBaht(listing.priceSatang)}</Text>
+        <Text color="muted">
+          {shippingSatang === 0
+            ? t('listing.freeShipping')
+            : t('listing.plusShipping', { amount: formatBaht(shippingSatang) })}
+        </Text>
+      </Row>
+      {status !== 'active' && (
+        <Row>
+          <StatusBadge status={status} />
+          {status === 'reserved' && !listing.openOrderId && (
+            <Text variant="caption" color="muted" grow>
+              {t('listing.reservedHint')}
+            </Text>
+          )}
+        </Row>
+      )}
+      {isMine && (status === 'active' || status === 'removed') ? (
+        <Button icon={Pencil} label={t('selling.edit')} href={`/listings/${listing.id}/edit`} />
+      ) : (
+        <Notice icon={ShieldCheck} text={t('listing.protection')} />
+      )}
+    </Column>
+  );
+}
+
+function Details({ listing }: { listing: Listing }) {
+  const { t, date } = useText();
+  return (
+    <>
+      <Card title={t('listing.details')} gap={8}>
+        <Fact label={t('listing.condition')} value={t(`listing.conditions.${listing.condition}`)} />
+        {listing.brand !== '' && <Fact label={t('listing.brand')} value={listing.brand} />}
+        <Fact label={t('listing.category')} value={t(`listing.categories.${listing.category}`)} />
+        <Fact label={t('listing.listedOn')} value={date(listing.createdAt)} />
+        {listing.description !== '' && (
+          <Text selectable style={{ marginTop: 8 }}>
+            {listing.description}
+          </Text>
+        )}
+      </Card>
+      <Card>
+        <PersonSummary person={listing.seller} />
+        <Button icon={Store} label={t('listing.viewStorefront')} href={`/users/${listing.sellerId}`} />
+      </Card>
+    </>
+  );
+}
+
+function ListingDetail({ listing }: { listing: Listing }) {
+  if (useIsWide()) {
+    const aside = (
+      <>
+        <Summary listing={listing} />
+        <Card>
+          <Purchase listing={listing} />
+        </Card>
+        <Details listing={listing} />
+      </>
+    );
+    return (
+      <Body width="wide">
+        <Split main={<Gallery photos={listing.photos} />} aside={aside} />
+      </Body>
+    );
+  }
+  return (
+    <>
+      <Body flush>
+        <Gallery photos={listing.photos} />
+        <Column style={{ paddingHorizontal: GUTTER }}>
+          <Summary listing={listing} />
+          <Details listing={listing} />
+        </Column>
+      </Body>
+      <BottomBar>
+        <Purchase listing={listing} />
+      </BottomBar>
+    </>
+  );
+}
+
+export function ListingScreen() {
+  const { t } = useText();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const listing = useQuery(reads.listing(id));
+  const skeleton = (
+    <Skeleton>
+      <Bone height={320} />
+      <Bone height={28} />
+      <Bone height={36} width="40%" />
+    </Skeleton>
+  );
+  return (
+    <Screen title={t('listing.title')} pageTitle={listing.data?.title} backTo="/" width="wide">
+      <Loaded query={listing} skeleton={skeleton}>
+        {(data) => <ListingDetail listing={data} />}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { describeRefusal, type Listing, type Me } from '@tackle/core';
+import { useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { change } from '@/data/query-client';
+import { reads } from '@/data/reads';
+import { WithAccount } from '@/features/account/with-account';
+import { useText } from '@/i18n';
+import { api } from '@/services';
+import { Button } from '@/ui/button';
+import { Package } from '@/ui/icons';
+import { Screen } from '@/ui/screen';
+import { Empty, Loaded, Missing } from '@/ui/states';
+import { toast } from '@/ui/toast';
+import { DeleteButton } from './listing-actions';
+import { ListingForm } from './listing-form';
+
+const toMyListings = () => router.dismissTo('/my-listings');
+
+function Editor({ listing, me }: { listing: Listing; me: Me }) {
+  const { t, language } = useText();
+  const { id, status, openOrderId } = listing;
+  if (listing.sellerId !== me.id) return <Missing />;
+  if (status === 'reserved' || status === 'sold') {
+    return (
+      <Empty
+        icon={Package}
+        title={describeRefusal(status === 'sold' ? 'ITEM_UNAVAILABLE' : 'LISTING_HAS_ORDER', language)}
+      >
+        {openOrderId && <Button label={t('orders.view')} href={`/orders/${openOrderId}`} />}
+      </Empty>
+    );
+  }
+  function onSaved() {
+    toast({ message: t('common.saved') });
+    toMyListings();
+  }
+  return (
+    <ListingForm listing={listing} save={(fields) => change(api.listings.update({ id, ...fields }))} onSaved={onSaved}>
+      <DeleteButton listingId={id} onDeleted={toMyListings} />
+    </ListingForm>
+  );
+}
+
+export function EditScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const listing = useQuery(reads.listing(id));
+  return (
+    <Screen title={useText().t('selling.editListing')} backTo="/my-listings">
+      <WithAccount>
+        {(me) => <Loaded query={listing}>{(data) => <Editor listing={data} me={me} />}</Loaded>}
+      </WithAccount>
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import { NotoSansThai_400Regular } from '@expo-google-fonts/noto-sans-thai/400Regular';
+import { NotoSansThai_600SemiBold } from '@expo-google-fonts/noto-sans-thai/600SemiBold';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { loadAsync as loadFonts } from 'expo-font';
+import { SplashScreen, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMe, useSubject } from '@/data/account';
+import { drafts, eraseDrafts } from '@/data/drafts';
+import { useLiveUpdates } from '@/data/live';
+import { queryClient } from '@/data/query-client';
+import { useAnnouncer } from '@/features/notifications/wording';
+import { KeyboardProvider } from '@/platform/keyboard';
+import { usePreferences } from '@/platform/preferences';
+import { auth, media } from '@/services';
+import { closeQuestion, QuestionHost } from '@/ui/confirm-button';
+import { PhotoSource } from '@/ui/picture';
+import { fonts, useColors, useIsWide, useReducedMotion } from '@/ui/theme';
+import { dismissToast, ToastHost } from '@/ui/toast';
+import { Banners } from './banners';
+import { TopBar } from './top-bar';
+
+void SplashScreen.preventAutoHideAsync();
+
+// The app can run without any one of these, so none may keep it from starting.
+const prepare = () =>
+  Promise.allSettled([
+    loadFonts({ [fonts.regular]: NotoSansThai_400Regular, [fonts.strong]: NotoSansThai_600SemiBold }),
+    usePreferences.persist.rehydrate(),
+    drafts.persist.rehydrate(),
+    auth.restore(),
+  ]);
+
+/** Nothing that one account loaded or typed may show to the next. */
+function useAccountIsolation(subject: string | null) {
+  const previous = useRef(subject);
+  useEffect(() => {
+    if (previous.current === subject) return;
+    previous.current = subject;
+    eraseDrafts();
+    dismissToast();
+    closeQuestion();
+    void queryClient.resetQueries();
+  }, [subject]);
+}
+
+function Frame() {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const subject = useSubject();
+  const me = useMe();
+  useAccountIsolation(subject);
+  const { offline } = useLiveUpdates(subject, useAnnouncer());
+  const screenOptions = {
+    headerShown: false,
+    animation: useReducedMotion() ? 'none' : 'default',
+    contentStyle: { backgroundColor: colors.ground },
+  } as const;
+
+  return (
+    <View
+      style={{
+        flex: 1,
+        backgroundColor: colors.brand,
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
+    >
+      <StatusBar style="light" />
+      <View role="banner">
+        <Banners offline={offline} />
+        {isWide && <TopBar me={me} />}
+      </View>
+      <View style={{ flex: 1, backgroundColor: colors.ground }}>
+        <Stack screenOptions={screenOptions} />
+        <ToastHost />
+      </View>
+      <QuestionHost />
+    </View>
+  );
+}
+
+export function AppRoot() {
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    void prepare().then(() => {
+      setReady(true);
+      SplashScreen.hide();
+    });
+  }, []);
+  if (!ready) return null;
+
+  return (
+    <KeyboardProvider>
+      <QueryClientProvider client={queryClient}>
+        <PhotoSource value={media.sourceOf}>
+          <Frame />
+        </PhotoSource>
+      </QueryClientProvider>
+    </KeyboardProvider>
+  );
+}

@@ -1,0 +1,51 @@
+import { parseBangkokTime, type Transfer, transferRequest } from '@tackle/core';
+import { useDraftForm } from '@/data/drafts';
+import { change } from '@/data/query-client';
+import { useText } from '@/i18n';
+import { formatForTyping } from '@/i18n/dates';
+import { api } from '@/services';
+import { Button } from '@/ui/button';
+import { BahtField, FormError, TextField } from '@/ui/form/fields';
+import { typedSatang } from '@/ui/form/use-schema-form';
+import { Sheet } from '@/ui/sheet';
+
+export function TransferSheet({ onRecorded, onClose }: { onRecorded(transfer: Transfer): void; onClose(): void }) {
+  const { t, language } = useText();
+  const form = useDraftForm('transfer', {
+    schema: transferRequest,
+    initial: {
+      amountSatang: '',
+      receivedAt: formatForTyping(Date.now(), language),
+      rawRef: '',
+      payRef: '',
+      senderRef: '',
+    },
+    toRequest: (typed) => ({
+      ...typed,
+      amountSatang: typedSatang(typed.amountSatang),
+      receivedAt: parseBangkokTime(typed.receivedAt) ?? Number.NaN,
+    }),
+  });
+  const record = form.submit(async (fields) => {
+    const transfer = await change(api.payments.record(fields));
+    form.dropDraft();
+    onRecorded(transfer);
+  });
+  const code = { autoCapitalize: 'characters', autoCorrect: false, onSubmitEditing: record } as const;
+
+  const footer = (
+    <>
+      <FormError form={form} />
+      <Button kind="main" label={t('staff.record')} onPress={record} busy={form.formState.isSubmitting} />
+    </>
+  );
+  return (
+    <Sheet title={t('staff.enter')} onClose={onClose} footer={footer}>
+      <BahtField form={form} name="amountSatang" label={t('staff.amount')} hint={t('staff.amountHint')} autoFocus />
+      <TextField form={form} name="receivedAt" label={t('staff.receivedAt')} hint={t('staff.receivedAtHint')} />
+      <TextField form={form} name="rawRef" label={t('staff.rawRef')} {...code} />
+      <TextField form={form} name="payRef" label={t('staff.payRefField')} hint={t('staff.payRefHint')} {...code} />
+      <TextField form={form} name="senderRef" label={t('staff.senderField')} onSubmitEditing={record} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Person } from '@tackle/core';
+import { View } from 'react-native';
+import { useText } from '@/i18n';
+import { ShieldCheck } from '@/ui/icons';
+import { Column, Row } from '@/ui/layout';
+import { Avatar } from '@/ui/picture';
+import { Rating } from '@/ui/stars';
+import { Icon, Text } from '@/ui/text';
+
+export function Shield({ person }: { person: Person }) {
+  const { t } = useText();
+  if (!person.verified) return null;
+  return (
+    <View role="img" aria-label={t('storefront.verified')}>
+      <Icon icon={ShieldCheck} color="primary" size={16} />
+    </View>
+  );
+}
+
+export function PersonSummary({ person, large }: { person: Person; large?: boolean }) {
+  return (
+    <Row gap={12}>
+      <Avatar person={person} size={large ? 64 : 44} />
+      <Column gap={0} grow>
+        <Row gap={4}>
+          <Text variant={large ? 'title' : 'strong'} style={{ flexShrink: 1 }}>
+            {person.displayName}
+          </Text>
+          <Shield person={person} />
+        </Row>
+        <Rating {...person} />
+      </Column>
+    </Row>
+  );
+}

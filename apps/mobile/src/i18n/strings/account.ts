@@ -1,0 +1,73 @@
+export const account = {
+  tagline: { en: 'Buy and sell fishing gear, protected from start to finish', th: 'ซื้อขายอุปกรณ์ตกปลา อุ่นใจทุกออเดอร์' },
+  promise: {
+    pay: { en: 'Pay by PromptPay. We hold the money.', th: 'จ่ายด้วยพร้อมเพย์ เราถือเงินไว้ให้' },
+    ship: { en: 'The seller ships, with proof and tracking.', th: 'ผู้ขายส่งของพร้อมหลักฐานและเลขพัสดุ' },
+    confirm: { en: 'The seller is paid once it reaches you.', th: 'ผู้ขายได้เงินเมื่อของถึงมือคุณ' },
+  },
+  signIn: { en: 'Sign in', th: 'เข้าสู่ระบบ' },
+  lookAround: { en: 'Look around first', th: 'ขอดูสินค้าก่อน' },
+  cancelled: {
+    en: 'You are not signed in yet. Sign in whenever you are ready.',
+    th: 'คุณยังไม่ได้เข้าสู่ระบบ พร้อมเมื่อไรกดเข้าสู่ระบบได้เลย',
+  },
+  sheetTitle: { en: 'Your account', th: 'บัญชีของคุณ' },
+  tab: {
+    signIn: { en: 'I have an account', th: 'มีบัญชีแล้ว' },
+    signUp: { en: 'I am new here', th: 'สมัครใหม่' },
+  },
+  submit: {
+    signIn: { en: 'Sign in', th: 'เข้าสู่ระบบ' },
+    signUp: { en: 'Create account', th: 'สร้างบัญชี' },
+  },
+  username: { en: 'Username', th: 'ชื่อผู้ใช้' },
+  usernameHint: { en: 'Letters a–z and digits. Nobody else sees it.', th: 'ใช้ a–z และตัวเลข ผู้อื่นจะไม่เห็นชื่อนี้' },
+  password: { en: 'Password', th: 'รหัสผ่าน' },
+  passwordHint: { en: 'At least {{min}} characters.', th: 'อย่างน้อย {{min}} ตัวอักษร' },
+  showPassword: { en: 'Show password', th: 'แสดงรหัสผ่าน' },
+  hidePassword: { en: 'Hide password', th: 'ซ่อนรหัสผ่าน' },
+  welcome: { en: 'Welcome aboard. Who are you?', th: 'ยินดีต้อนรับ มาทำความรู้จักกัน' },
+  displayName: { en: 'Display name', th: 'ชื่อที่แสดง' },
+  displayNameHint: { en: 'Your name or your shop’s. Everyone sees it.', th: 'ชื่อของคุณหรือชื่อร้าน ทุกคนจะเห็นชื่อนี้' },
+  phone: { en: 'Phone', th: 'เบอร์โทร' },
+  phoneHint: { en: 'Never shown on your storefront.', th: 'ไม่แสดงบนหน้าร้านของคุณ' },
+  termsTitle: { en: 'Terms', th: 'ข้อตกลง' },
+  terms: {
+    escrow: {
+      en: 'Pay only through the app’s QR. Money sent straight to a seller is not protected.',
+      th: 'ชำระผ่าน QR ในแอปเท่านั้น เงินที่โอนให้ผู้ขายโดยตรงจะไม่ได้รับความคุ้มครอง',
+    },
+    honest: {
+      en: 'Sell only lawful gear that you own, and describe it honestly.',
+      th: 'ขายเฉพาะอุปกรณ์ที่ถูกกฎหมายและเป็นของคุณ พร้อมแจ้งสภาพตามจริง',
+    },
+    deadlines: {
+      en: 'Sellers ship within {{shipDays}} days of payment. A buyer’s silence for {{confirmDays}} days after shipping counts as confirming receipt.',
+      th: 'ผู้ขายต้องจัดส่งภายใน {{shipDays}} วันหลังชำระเงิน หากผู้ซื้อไม่ดำเนินการใด ๆ ภายใน {{confirmDays}} วันหลังจัดส่ง จะถือว่ายืนยันรับสินค้า',
+    },
+    data: {
+      en: 'We keep your contact details, photos and orders to run the marketplace. A seller sees your address only after you pay.',
+      th: 'เราเก็บข้อมูลติดต่อ รูปภาพ และคำสั่งซื้อของคุณเพื่อให้บริการ ผู้ขายจะเห็นที่อยู่หลังคุณชำระเงินแล้วเท่านั้น',
+    },
+  },
+  acceptTerms: { en: 'I accept these terms', th: 'ฉันยอมรับข้อตกลง' },
+  start: { en: 'Get started', th: 'เริ่มใช้งาน' },
+  editProfile: { en: 'Edit profile', th: 'แก้ไขโปรไฟล์' },
+  myStorefront: { en: 'My storefront', th: 'หน้าร้านของฉัน' },
+  bio: { en: 'About you or your shop', th: 'แนะนำตัวหรือร้านของคุณ' },
+  avatar: { en: 'Profile photo', th: 'รูปโปรไฟล์' },
+  banner: { en: 'Storefront banner', th: 'ภาพปกหน้าร้าน' },
+  language: { en: 'Language', th: 'ภาษา' },
+  appearance: { en: 'Appearance', th: 'ธีม' },
+  appearances: {
+    system: { en: 'Automatic', th: 'ตามเครื่อง' },
+    light: { en: 'Light', th: 'สว่าง' },
+    dark: { en: 'Dark', th: 'มืด' },
+  },
+  signOut: { en: 'Sign out', th: 'ออกจากระบบ' },
+  signOutQuestion: { en: 'Sign out?', th: 'ออกจากระบบไหม' },
+  signOutConsequence: {
+    en: 'Unsaved drafts on this device are erased. Your listings and orders stay.',
+    th: 'ฉบับร่างในเครื่องนี้จะถูกลบ ส่วนประกาศและคำสั่งซื้อของคุณยังอยู่ครบ',
+  },
+} as const;

@@ -1,0 +1,28 @@
+export const common = {
+  appName: { en: 'Tackle', th: 'แทคเกิล' },
+  language: {
+    th: { en: 'ภาษาไทย', th: 'ภาษาไทย' },
+    en: { en: 'English', th: 'English' },
+  },
+  testMode: { en: 'Test mode: no real money moves', th: 'โหมดทดสอบ ไม่มีการใช้เงินจริง' },
+  offline: { en: 'Offline. Reconnecting…', th: 'ออฟไลน์ กำลังเชื่อมต่อใหม่…' },
+  noConnection: {
+    en: 'The server could not be reached. Check your connection and try again.',
+    th: 'เชื่อมต่อไม่ได้ กรุณาตรวจสอบอินเทอร์เน็ตแล้วลองอีกครั้ง',
+  },
+  loading: { en: 'Loading', th: 'กำลังโหลด' },
+  loadFailed: { en: 'This could not be loaded', th: 'โหลดข้อมูลไม่สำเร็จ' },
+  retry: { en: 'Try again', th: 'ลองอีกครั้ง' },
+  missingTitle: { en: 'This one got away', th: 'ไม่พบหน้านี้' },
+  missingText: { en: 'It may have been removed, or the link may be wrong.', th: 'รายการอาจถูกลบไปแล้ว หรือลิงก์ไม่ถูกต้อง' },
+  browse: { en: 'Browse gear', th: 'เลือกดูสินค้า' },
+  back: { en: 'Back', th: 'ย้อนกลับ' },
+  close: { en: 'Close', th: 'ปิด' },
+  notNow: { en: 'Not now', th: 'ยังก่อน' },
+  save: { en: 'Save', th: 'บันทึก' },
+  saved: { en: 'Saved', th: 'บันทึกแล้ว' },
+  copied: { en: 'Copied', th: 'คัดลอกแล้ว' },
+  fixFields: { en: 'Some fields above need correcting.', th: 'มีข้อมูลด้านบนที่ต้องแก้ไข' },
+  draftRestored: { en: 'Your unsaved draft is back.', th: 'นี่คือฉบับร่างที่ยังไม่ได้บันทึก' },
+  discardDraft: { en: 'Discard draft', th: 'ทิ้งฉบับร่าง' },
+} as const;

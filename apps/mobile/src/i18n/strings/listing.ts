@@ -1,0 +1,38 @@
+export const listing = {
+  title: { en: 'Listing', th: 'สินค้า' },
+  details: { en: 'Details', th: 'รายละเอียด' },
+  category: { en: 'Category', th: 'หมวดหมู่' },
+  categories: {
+    rod: { en: 'Rod', th: 'คันเบ็ด' },
+    reel: { en: 'Reel', th: 'รอก' },
+    lure: { en: 'Lure', th: 'เหยื่อ' },
+    line: { en: 'Line', th: 'สาย' },
+    accessory: { en: 'Accessory', th: 'อุปกรณ์เสริม' },
+  },
+  condition: { en: 'Condition', th: 'สภาพ' },
+  conditions: {
+    new: { en: 'New', th: 'ของใหม่' },
+    like_new: { en: 'Like new', th: 'เหมือนใหม่' },
+    good: { en: 'Good', th: 'สภาพดี' },
+    fair: { en: 'Fair', th: 'พอใช้' },
+  },
+  status: {
+    active: { en: 'On sale', th: 'กำลังขาย' },
+    reserved: { en: 'Reserved', th: 'จองแล้ว' },
+    sold: { en: 'Sold', th: 'ขายแล้ว' },
+    removed: { en: 'Removed', th: 'ถอดขาย' },
+  },
+  brand: { en: 'Brand', th: 'ยี่ห้อ' },
+  brandSuggestions: { en: 'Suggestions', th: 'ตัวเลือกแนะนำ' },
+  listedOn: { en: 'Listed', th: 'ลงขายเมื่อ' },
+  freeShipping: { en: 'Free shipping', th: 'ส่งฟรี' },
+  plusShipping: { en: '+ {{amount}} shipping', th: '+ ค่าส่ง {{amount}}' },
+  totalWithShipping: { en: 'Total with shipping', th: 'รวมค่าส่ง' },
+  protection: {
+    en: 'Protected: we hold your money until the item reaches you.',
+    th: 'ซื้อแบบคุ้มครอง เราถือเงินไว้จนกว่าของจะถึงมือคุณ',
+  },
+  reservedHint: { en: 'It comes back on sale if the buyer does not pay.', th: 'หากผู้จองไม่ชำระเงิน สินค้าจะกลับมาขายอีกครั้ง' },
+  buy: { en: 'Buy', th: 'ซื้อเลย' },
+  viewStorefront: { en: 'View storefront', th: 'ดูหน้าร้าน' },
+} as const;

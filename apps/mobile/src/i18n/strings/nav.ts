@@ -1,0 +1,6 @@
+export const nav = {
+  home: { en: 'Home', th: 'หน้าแรก' },
+  sell: { en: 'Sell', th: 'ลงขาย' },
+  orders: { en: 'Orders', th: 'คำสั่งซื้อ' },
+  me: { en: 'Me', th: 'ฉัน' },
+} as const;

@@ -1,0 +1,65 @@
+export const notifications = {
+  title: { en: 'Notifications', th: 'การแจ้งเตือน' },
+  unread: { en: 'Unread', th: 'ยังไม่ได้อ่าน' },
+  markAllRead: { en: 'Mark all as read', th: 'อ่านทั้งหมดแล้ว' },
+  none: { en: 'Nothing new', th: 'ยังไม่มีการแจ้งเตือน' },
+  noneText: { en: 'Each step of your orders shows here.', th: 'ความคืบหน้าทุกขั้นของคำสั่งซื้อจะแสดงที่นี่' },
+  order_place: {
+    buyer: { en: 'Reserved for you. Pay {{total}} to keep it.', th: 'จองให้คุณแล้ว กรุณาชำระ {{total}}' },
+    seller: { en: 'A buyer reserved your item. Do not ship yet.', th: 'มีคนจองสินค้าของคุณ อย่าเพิ่งจัดส่ง' },
+  },
+  order_pay: {
+    buyer: { en: 'We received your {{total}} and are holding it.', th: 'เราได้รับเงิน {{total}} และถือไว้ให้แล้ว' },
+    seller: { en: 'The buyer paid {{total}}. Time to ship.', th: 'ผู้ซื้อชำระ {{total}} แล้ว จัดส่งได้เลย' },
+  },
+  order_expire: {
+    buyer: { en: 'The time to pay ran out, so your order was cancelled.', th: 'หมดเวลาชำระ คำสั่งซื้อจึงถูกยกเลิก' },
+    seller: { en: 'The buyer did not pay. Your item is on sale again.', th: 'ผู้ซื้อไม่ได้ชำระ สินค้ากลับมาวางขายแล้ว' },
+  },
+  order_cancel_unpaid: {
+    buyer: { en: 'You cancelled your order.', th: 'คุณยกเลิกคำสั่งซื้อแล้ว' },
+    seller: { en: 'The buyer cancelled. Your item is on sale again.', th: 'ผู้ซื้อยกเลิก สินค้ากลับมาวางขายแล้ว' },
+  },
+  order_ship: {
+    buyer: { en: 'Your item is on its way.', th: 'สินค้าของคุณกำลังเดินทาง' },
+    seller: { en: 'You marked the order as shipped.', th: 'คุณแจ้งจัดส่งแล้ว' },
+  },
+  order_decline: {
+    buyer: { en: 'The seller cannot ship. You get {{total}} back.', th: 'ผู้ขายจัดส่งไม่ได้ คุณจะได้รับเงินคืน {{total}}' },
+    seller: { en: 'You cancelled the order. The buyer is refunded.', th: 'คุณยกเลิกคำสั่งซื้อ ผู้ซื้อจะได้รับเงินคืน' },
+  },
+  order_cancel_unshipped: {
+    buyer: { en: 'You cancelled your order. You get {{total}} back.', th: 'คุณยกเลิกคำสั่งซื้อ และจะได้รับเงินคืน {{total}}' },
+    seller: { en: 'The buyer cancelled an overdue order. Do not ship it.', th: 'ผู้ซื้อยกเลิกเพราะเลยกำหนด ไม่ต้องจัดส่ง' },
+  },
+  order_confirm: {
+    buyer: { en: 'Order complete. How was the seller?', th: 'คำสั่งซื้อสำเร็จ ให้คะแนนผู้ขายได้เลย' },
+    seller: { en: 'The buyer confirmed receipt. Your payout is pending.', th: 'ผู้ซื้อยืนยันรับสินค้าแล้ว เงินรอโอนให้คุณ' },
+  },
+  order_auto_complete: {
+    buyer: {
+      en: 'Your order completed automatically. How was the seller?',
+      th: 'คำสั่งซื้อสำเร็จโดยอัตโนมัติ ให้คะแนนผู้ขายได้เลย',
+    },
+    seller: {
+      en: 'The order completed automatically. Your payout is pending.',
+      th: 'คำสั่งซื้อสำเร็จโดยอัตโนมัติ เงินรอโอนให้คุณ',
+    },
+  },
+  order_dispute: {
+    buyer: { en: 'A dispute was opened on your purchase.', th: 'มีการเปิดข้อพิพาทในรายการซื้อของคุณ' },
+    seller: { en: 'A dispute was opened on your sale.', th: 'มีการเปิดข้อพิพาทในรายการขายของคุณ' },
+  },
+  order_release: {
+    buyer: { en: 'The dispute was decided for the seller.', th: 'ข้อพิพาทตัดสินให้ปล่อยเงินแก่ผู้ขาย' },
+    seller: { en: 'The dispute was decided for you. Your payout is pending.', th: 'ข้อพิพาทตัดสินให้คุณ เงินรอโอนให้คุณ' },
+  },
+  order_refund: {
+    buyer: {
+      en: 'The dispute was decided for you. You get {{total}} back.',
+      th: 'ข้อพิพาทตัดสินให้คุณ คุณจะได้รับเงินคืน {{total}}',
+    },
+    seller: { en: 'The dispute was decided for the buyer.', th: 'ข้อพิพาทตัดสินให้คืนเงินแก่ผู้ซื้อ' },
+  },
+  review_received: { en: 'You have a new review.', th: 'คุณได้รับรีวิวใหม่' },
+} as const;

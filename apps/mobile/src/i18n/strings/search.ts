@@ -1,0 +1,23 @@
+export const search = {
+  label: { en: 'Search', th: 'ค้นหา' },
+  placeholder: { en: 'Search rods, reels, lures…', th: 'ค้นหาคัน รอก เหยื่อ…' },
+  clearText: { en: 'Clear search', th: 'ล้างคำค้น' },
+  filters: { en: 'Filter & sort', th: 'ตัวกรอง' },
+  all: { en: 'All', th: 'ทั้งหมด' },
+  sortBy: { en: 'Sort by', th: 'เรียงตาม' },
+  sorts: {
+    newest: { en: 'Newest', th: 'ใหม่ล่าสุด' },
+    price_asc: { en: 'Lowest price', th: 'ถูกสุดก่อน' },
+    price_desc: { en: 'Highest price', th: 'แพงสุดก่อน' },
+  },
+  minPrice: { en: 'Minimum price', th: 'ราคาต่ำสุด' },
+  maxPrice: { en: 'Maximum price', th: 'ราคาสูงสุด' },
+  from: { en: 'From {{amount}}', th: 'ตั้งแต่ {{amount}}' },
+  upTo: { en: 'Up to {{amount}}', th: 'ไม่เกิน {{amount}}' },
+  remove: { en: 'Remove filter: {{filter}}', th: 'ลบตัวกรอง {{filter}}' },
+  clear: { en: 'Clear', th: 'ล้างค่า' },
+  show: { en: 'Show results', th: 'ดูผลลัพธ์' },
+  clearAll: { en: 'Clear search and filters', th: 'ล้างคำค้นและตัวกรอง' },
+  noMatch: { en: 'No items match – widen your filters.', th: 'ไม่พบสินค้าที่ตรงกัน ลองขยายตัวกรอง' },
+  nothingYet: { en: 'Nothing is on sale yet. Yours could be the first.', th: 'ยังไม่มีสินค้าวางขาย มาเป็นคนแรกกันเลย' },
+} as const;

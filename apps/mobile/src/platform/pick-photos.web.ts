@@ -1,0 +1,46 @@
+import { limits } from '@tackle/core';
+import type * as Phone from './pick-photos';
+
+export const hasCamera = matchMedia('(pointer: coarse)').matches;
+
+/** A file that the browser cannot decode, such as HEIC, is sent as it is for the server to convert or refuse. */
+async function shrink(file: File): Promise<Blob> {
+  const bitmap = await createImageBitmap(file).catch(() => undefined);
+  if (!bitmap) return file;
+  const scale = limits.photoLongEdge / Math.max(bitmap.width, bitmap.height);
+  const canvas = new OffscreenCanvas(
+    Math.ceil(bitmap.width * Math.min(scale, 1)),
+    Math.ceil(bitmap.height * Math.min(scale, 1)),
+  );
+  const context = canvas.getContext('2d');
+  if (!context) return file;
+  context.fillStyle = '#fff';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
+  bitmap.close();
+  return canvas.convertToBlob({ type: 'image/jpeg', quality: 0.9 });
+}
+
+// The picker library's web camera loads icons from a CDN, so the browser's own chooser is used.
+export const pickPhotos: typeof Phone.pickPhotos = async (source, most) => {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept: 'image/*,.heic,.heif',
+    multiple: most > 1,
+    hidden: true,
+  });
+  if (source === 'camera') input.capture = 'environment';
+  // Safari reports no choice from an input that is outside the page.
+  document.body.append(input);
+  await new Promise((resolve) => {
+    input.addEventListener('change', resolve);
+    input.addEventListener('cancel', resolve);
+    input.click();
+  });
+  input.remove();
+
+  const uris: string[] = [];
+  for (const file of input.files ?? []) uris.push(URL.createObjectURL(await shrink(file)));
+  return uris;
+};

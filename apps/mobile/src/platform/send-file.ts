@@ -1,0 +1,18 @@
+import { File } from 'expo-file-system';
+
+export interface Sending {
+  uri: string;
+  url: string;
+  headers: Record<string, string>;
+  onProgress(fraction: number): void;
+}
+
+/** Posts a local file's bytes as the whole body. */
+export function sendFile({ uri, url, headers, onProgress }: Sending): Promise<{ status: number; body: string }> {
+  return new File(uri).upload(url, {
+    httpMethod: 'POST',
+    headers,
+    sessionType: 'foreground',
+    onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+  });
+}

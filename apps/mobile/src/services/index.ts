@@ -1,0 +1,3 @@
+import { remoteServices } from './remote';
+
+export const { api, auth, notifier, media } = remoteServices;

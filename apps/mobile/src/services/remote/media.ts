@@ -1,0 +1,30 @@
+import { API_PREFIX, type MediaPurpose, type Photo, Refusal, refusalFromBody } from '@tackle/core';
+import { sendFile } from '@/platform/send-file';
+import type { MediaStore } from '../types';
+import { serverUrl } from './server';
+import { session } from './session';
+
+const RETRY_DELAYS_MS = [500, 1000, 2000];
+
+async function uploadOnce(uri: string, purpose: MediaPurpose, onProgress: (fraction: number) => void): Promise<string> {
+  const url = `${serverUrl}${API_PREFIX}/media?purpose=${purpose}`;
+  const { status, body } = await session.authorized((headers) => sendFile({ uri, url, headers, onProgress }));
+  if (status !== 200) throw refusalFromBody(JSON.parse(body));
+  return (JSON.parse(body) as Photo).url;
+}
+
+export const media: MediaStore = {
+  async upload(uri, purpose, onProgress) {
+    for (const delayMs of RETRY_DELAYS_MS) {
+      try {
+        return await uploadOnce(uri, purpose, onProgress);
+      } catch (error) {
+        if (error instanceof Refusal && error.status < 500) throw error;
+        await new Promise((resolve) => setTimeout(resolve, delayMs));
+      }
+    }
+    return uploadOnce(uri, purpose, onProgress);
+  },
+
+  sourceOf: (url) => (url.startsWith('/') ? serverUrl + url : url),
+};

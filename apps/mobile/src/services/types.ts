@@ -1,0 +1,40 @@
+import type { Api, MediaPurpose, Notification, Topic } from '@tackle/core';
+import type { ComponentType } from 'react';
+
+export interface AuthService {
+  /** Picks up the session of an earlier launch. Call it before anything else. */
+  restore(): Promise<void>;
+  /** The signed-in account's auth subject. */
+  subject(): string | null;
+  onChange(listener: () => void): () => void;
+  /** Asks for whatever this service needs. Success shows as a new `subject`. */
+  SignInSheet: ComponentType<{ onCancel(): void }>;
+  signOut(): Promise<void>;
+}
+
+export interface NotifierListener {
+  /** Signals sent while the connection was down are lost. */
+  onConnection(connected: boolean): void;
+  onStale(topics: Topic[]): void;
+  onNotification(notification: Notification): void;
+}
+
+export interface Notifier {
+  /** Listens as the account that is signed in now. */
+  connect(listener: NotifierListener): { watch(topics: Topic[]): void; close(): void };
+}
+
+export interface MediaStore {
+  /** Answers with the URL to put in a record. */
+  upload(localUri: string, purpose: MediaPurpose, onProgress: (fraction: number) => void): Promise<string>;
+  /** Where an image component can load a stored URL from. */
+  sourceOf(url: string): string;
+}
+
+/** The app's only ways to the backend. */
+export interface Services {
+  api: Api;
+  auth: AuthService;
+  notifier: Notifier;
+  media: MediaStore;
+}

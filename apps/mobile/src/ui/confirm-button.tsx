@@ -1,0 +1,45 @@
+import { create } from 'zustand';
+import { useText } from '@/i18n';
+import { Button, type ButtonProps } from './button';
+import { Column } from './layout';
+import { Notice } from './notice';
+import { Sheet } from './sheet';
+import { Text } from './text';
+
+interface Question {
+  title: string;
+  consequence: string;
+  confirmLabel: string;
+  destructive?: boolean;
+  onConfirm(): Promise<unknown>;
+}
+
+const useAsking = create<{ question?: Question; error?: unknown }>(() => ({}));
+
+export const closeQuestion = (): void => useAsking.setState({}, true);
+
+/** For anything that moves money or cannot be undone. */
+export function ConfirmButton({ question, ...button }: Omit<ButtonProps, 'onPress' | 'href'> & { question: Question }) {
+  return <Button {...button} onPress={() => useAsking.setState({ question }, true)} />;
+}
+
+/** Lives at the root, because a refusal refreshes the screen, which may remove the button that asked. */
+export function QuestionHost() {
+  const { t, errorText } = useText();
+  const { question, error } = useAsking();
+  if (!question) return null;
+  return (
+    <Sheet title={question.title} onClose={closeQuestion}>
+      <Text>{question.consequence}</Text>
+      {error !== undefined && <Notice tone="danger" text={errorText(error)} />}
+      <Column gap={8}>
+        <Button
+          kind={question.destructive ? 'danger' : 'main'}
+          label={question.confirmLabel}
+          onPress={() => question.onConfirm().then(closeQuestion, (error: unknown) => useAsking.setState({ error }))}
+        />
+        <Button kind="quiet" label={t('common.notNow')} onPress={closeQuestion} />
+      </Column>
+    </Sheet>
+  );
+}
