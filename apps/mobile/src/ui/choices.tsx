@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { CountBadge } from './badge';
 import type { IconType } from './icons';
 import { Row } from './layout';
@@ -43,6 +43,10 @@ export function Chip({ label, selected, icon, ...props }: ChipProps) {
   );
 }
 
+export const ChipRow = ({ wrap = true, style, ...props }: ViewProps & { wrap?: boolean }) => (
+  <View {...props} style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap', columnGap: 6 }, style]} />
+);
+
 export function ChipGroup<Value>({
   label,
   options,
@@ -51,7 +55,7 @@ export function ChipGroup<Value>({
   wrap = true,
 }: ChoiceProps<Value> & { label: string; wrap?: boolean }) {
   return (
-    <Row wrap={wrap} role="radiogroup" aria-label={label} style={styles.chips}>
+    <ChipRow wrap={wrap} role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <Chip
           key={option.label}
@@ -62,7 +66,7 @@ export function ChipGroup<Value>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </Row>
+    </ChipRow>
   );
 }
 
@@ -97,12 +101,11 @@ export function Segmented<Value>({ options, value, onChange }: ChoiceProps<Value
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
   chipTarget: { minHeight: TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center', borderRadius: radius.round },
   chip: {
     minHeight: 36,
     minWidth: TOUCH_SIZE,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -52,6 +52,7 @@ export function PagedList<Item extends { id: string }>({
   const items = useMemo(() => itemsOf(query.data), [query.data]);
   // Padding, not a narrower list, so that the whole window scrolls.
   const margin = width === 'fill' ? 0 : Math.max(0, (windowWidth - contentWidths[width]) / 2);
+  const side = margin + GUTTER - GAP / 2;
 
   const whenEmpty = query.data ? empty : query.error ? <Failed error={query.error} retry={query.refetch} /> : skeleton;
   const footer = query.isFetchNextPageError ? (
@@ -85,7 +86,9 @@ export function PagedList<Item extends { id: string }>({
       keyboardDismissMode="on-drag"
       style={{ flex: 1 }}
       contentContainerStyle={{
-        paddingHorizontal: margin + GUTTER - GAP / 2,
+        // The list's web build takes plain CSS, which has no `paddingHorizontal`.
+        paddingLeft: side,
+        paddingRight: side,
         paddingTop: GAP / 2,
         paddingBottom: bottom + GUTTER,
       }}

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { reads } from '@/data/reads';
 import { useText } from '@/i18n';
-import { Chip } from '@/ui/choices';
+import { Chip, ChipRow } from '@/ui/choices';
 import { FieldFrame, TextField } from '@/ui/form/fields';
 import { Column, Row } from '@/ui/layout';
 
@@ -39,7 +39,7 @@ function AreaSuggestions({ form }: { form: AddressForm }) {
   };
   return (
     <FieldFrame label={t('checkout.chooseArea')}>
-      <Row wrap style={{ rowGap: 0 }}>
+      <ChipRow>
         {areas.map((area) => (
           <Chip
             key={Object.values(area).join()}
@@ -47,7 +47,7 @@ function AreaSuggestions({ form }: { form: AddressForm }) {
             onPress={() => choose(area)}
           />
         ))}
-      </Row>
+      </ChipRow>
     </FieldFrame>
   );
 }

@@ -34,7 +34,7 @@ export function BrandField<Values extends FieldValues>(props: FieldProps<Values>
           aria-label={t('listing.brandSuggestions')}
           keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
-          contentContainerStyle={{ gap: 8 }}
+          contentContainerStyle={{ gap: 6 }}
         >
           {suggestions.map(({ name }) => (
             <Chip key={name} label={name} onPress={() => onChange(name)} />

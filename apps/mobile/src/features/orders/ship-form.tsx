@@ -5,10 +5,10 @@ import { PhotoField, uploadedUrls } from '@/features/photos/photo-field';
 import { useText } from '@/i18n';
 import { api } from '@/services';
 import { Button } from '@/ui/button';
-import { Chip } from '@/ui/choices';
+import { Chip, ChipRow } from '@/ui/choices';
 import { FormError, TextField } from '@/ui/form/fields';
 import { Truck } from '@/ui/icons';
-import { Card, Column, Row } from '@/ui/layout';
+import { Card, Column } from '@/ui/layout';
 
 export function ShipForm({ order }: { order: Order }) {
   const { t, language } = useText();
@@ -32,7 +32,7 @@ export function ShipForm({ order }: { order: Order }) {
     <Card title={t('orders.shipTitle')}>
       <Column gap={2}>
         <TextField form={form} name="courier" label={t('orders.courier')} autoCorrect={false} />
-        <Row wrap style={{ rowGap: 0 }}>
+        <ChipRow>
           {names.map((name) => (
             <Chip
               key={name}
@@ -41,7 +41,7 @@ export function ShipForm({ order }: { order: Order }) {
               onPress={() => form.setValue('courier', name, { shouldValidate: true })}
             />
           ))}
-        </Row>
+        </ChipRow>
       </Column>
       <TextField
         form={form}

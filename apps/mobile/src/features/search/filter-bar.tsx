@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useListingOptions } from '@/features/listing/listing-fields';
 import { useText } from '@/i18n';
-import { Chip, ChipGroup } from '@/ui/choices';
+import { Chip, ChipGroup, ChipRow } from '@/ui/choices';
 import { SlidersHorizontal, X } from '@/ui/icons';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { centeredColumn } from '@/ui/screen';
 import { GUTTER } from '@/ui/theme';
 import { changeFilters } from './filter-params';
@@ -35,7 +35,7 @@ export function FilterBar({ filters }: { filters: SearchFilters }) {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: GUTTER, gap: 8 }}
+        contentContainerStyle={{ paddingHorizontal: GUTTER, gap: 6 }}
       >
         <Chip icon={SlidersHorizontal} label={t('search.filters')} onPress={() => setChoosing(true)} />
         <ChipGroup
@@ -47,7 +47,7 @@ export function FilterBar({ filters }: { filters: SearchFilters }) {
         />
       </ScrollView>
       {active.length > 0 && (
-        <Row wrap style={{ paddingHorizontal: GUTTER, rowGap: 0 }}>
+        <ChipRow style={{ paddingHorizontal: GUTTER }}>
           {active.map(({ name, label }) => (
             <Chip
               key={name}
@@ -58,7 +58,7 @@ export function FilterBar({ filters }: { filters: SearchFilters }) {
               onPress={() => changeFilters({ [name]: undefined })}
             />
           ))}
-        </Row>
+        </ChipRow>
       )}
       {choosing && <FilterSheet filters={filters} onClose={() => setChoosing(false)} />}
     </Column>

@@ -48,10 +48,7 @@ function Market({ filters }: { filters: SearchFilters }) {
 
   return (
     <>
-      <Row
-        gap={4}
-        style={isWide ? [centeredColumn('wide'), styles.wideBar] : [styles.bar, { backgroundColor: brand }]}
-      >
+      <Row gap={4} style={isWide ? [centeredColumn('wide'), styles.wideBar] : [styles.bar, { backgroundColor: brand }]}>
         <Column grow>
           <SearchBox searched={filters.q ?? ''} onSearch={(q) => changeFilters({ q: q.trim() })} />
         </Column>

@@ -25,7 +25,10 @@ export interface FieldFault {
   error?: unknown;
 }
 
-export type AnyForm<Values extends FieldValues> = Pick<UseFormReturn<Values, unknown, unknown>, 'control' | 'getValues'>;
+export type AnyForm<Values extends FieldValues> = Pick<
+  UseFormReturn<Values, unknown, unknown>,
+  'control' | 'getValues'
+>;
 
 /** Blank is "not given", and text that is no amount fails as one. */
 export const typedSatang = (typed: string): number | undefined =>
