@@ -161,3 +161,15 @@ test('text that a database cannot hold is cleaned, not lost', async ({ market })
   const listing = await publish(await market.trader(), { title: 'Stel\u0000la \ud800 reel', description: 'a\r\nb' });
   expect(listing).toMatchObject({ title: 'Stella \ufffd reel', description: 'a\nb' });
 });
+
+test('a query cannot build nested values', async ({ market }) => {
+  for (const nesting of ['[9999]', '%5B9999%5D']) {
+    const reply = await call(market, `GET /listings?q${nesting.repeat(400)}=1`);
+    expect(reply).toMatchObject({ status: 400, body: { code: 'BAD_REQUEST' } });
+  }
+});
+
+test.for(['12 50', '0x100', '1e3'])('%j is no amount', async (typed, { market }) => {
+  const reply = await call(market, `GET /listings?minPriceSatang=${encodeURIComponent(typed)}`);
+  expect(reply).toMatchObject({ status: 400, body: { problems: [{ field: 'minPriceSatang', code: 'amount' }] } });
+});

@@ -60,3 +60,18 @@ test('markup and quotes in a title come back as typed', async ({ market }) => {
   const title = `<script>"รอก"</script> & 'rod'`;
   expect(await publish(await market.trader(), { title })).toMatchObject({ title });
 });
+
+test('opposite brand edits at once all succeed, and the counts stay right', async ({ market }) => {
+  const seller = await market.trader();
+  const brands = ['Zenaq', 'Zipbaits'];
+  const listings = [];
+  for (let index = 0; index < 8; index++) listings.push(await publish(seller, { brand: brands[index % 2] }));
+
+  await Promise.all(
+    listings.map(({ id }, index) => seller.api.listings.update({ id, brand: brands[(index + 1) % 2] })),
+  );
+
+  expect((await market.guest.listings.brands({ q: 'z' })).items).toEqual(
+    brands.map((name) => ({ name, listingCount: 4 })),
+  );
+});

@@ -121,3 +121,37 @@ test('what staff do is in the audit log', async ({ market }) => {
     { staffId: staff.id, action: 'transfer_matched' },
   ]);
 });
+
+test('a transfer that was flagged for one order cannot then pay another', async ({ market }) => {
+  const first = await saleAt(market, 'awaiting_payment');
+  const { payments } = (await market.staff()).api;
+  const { id } = await enterTransfer(market, 125_000);
+  market.clock.advance(31 * MINUTE_MS);
+  const next = await buy(await market.trader(), first.listing);
+
+  expect(await outcomeOf(payments.match({ id, orderId: first.id }))).toBe('ORDER_NOT_PAYABLE');
+  expect(await outcomeOf(payments.match({ id, orderId: next.id }))).toBe('REFERENCE_MISMATCH');
+  expect(await payments.candidates({ id })).toMatchObject({ open: [], rivals: [{ id: first.id }] });
+});
+
+test('a bank reference is the same however it is typed', async ({ market }) => {
+  const { payments } = (await market.staff()).api;
+  const ids = new Set();
+  for (const rawRef of ['TX77104', 'tx77104', 'TX 77104', 'TX77104\u200b', 'TX๗๗๑๐๔']) {
+    ids.add((await payments.record({ ...transferOf(market, 4200), rawRef })).id);
+  }
+  expect(ids.size).toBe(1);
+});
+
+test('the order that was open when the money came is not crowded out by later ones', async ({ market }) => {
+  const fields = { priceSatang: 31_300 };
+  const { id: orderId, order } = await saleAt(market, 'awaiting_payment', { fields });
+  const { id } = await enterTransfer(market, order.totalSatang);
+  market.clock.advance(2 * MINUTE_MS);
+  for (let later = 0; later < 21; later++) await saleAt(market, 'awaiting_payment', { fields });
+  const { payments } = (await market.staff()).api;
+
+  expect((await payments.candidates({ id })).open[0]?.id).toBe(orderId);
+  market.clock.advance(8 * 24 * 60 * MINUTE_MS);
+  expect((await payments.candidates({ id })).rivals[0]?.id).toBe(orderId);
+});

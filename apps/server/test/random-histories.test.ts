@@ -11,7 +11,7 @@ import {
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { expectInvariants } from '../../../testkit/invariants';
-import type { Market } from '../../../testkit/market';
+import type { Market, MarketOptions } from '../../../testkit/market';
 import { outcomeOf } from '../../../testkit/outcomes';
 import { test } from '../../../testkit/server-test';
 import { buy, enterTransfer, publish, ship } from '../../../testkit/trade';
@@ -85,30 +85,33 @@ const names = Object.keys(actions) as (keyof typeof actions)[];
 const likelier = ['listAndBuy', 'listAndBuy', 'pay', 'pay', 'pay', 'ship', 'ship', 'confirm', 'cancel'] as const;
 const action = fc.record({ name: fc.constantFrom(...names, ...likelier), pick: fc.nat(11) });
 
-/** The clock may jump, and then up to three actions race. */
+/** The clock may jump, and then up to three actions follow. */
 const turn = fc.record({
   jumpMs: fc.oneof(
     { weight: 9, arbitrary: fc.constant(0) },
-    { weight: 1, arbitrary: fc.constantFrom(30 * MINUTE_MS - 1, 30 * MINUTE_MS, 5 * DAY_MS, 7 * DAY_MS) },
+    { weight: 1, arbitrary: fc.constantFrom(30 * MINUTE_MS - 1, 30 * MINUTE_MS, 5 * DAY_MS, 7 * DAY_MS, 8 * DAY_MS) },
   ),
-  racing: fc.array(action, { minLength: 1, maxLength: 3 }),
+  steps: fc.array(action, { minLength: 1, maxLength: 3 }),
 });
 
 const DISPUTE_MOVES = ['dispute', 'release', 'refund'];
 
-test('random moves, transfers and clock jumps keep the books, reservations and payouts right', {
-  timeout: 240_000,
-}, async ({ openMarket }) => {
+/** Plays seeded histories, checks the invariants after every turn, and answers with all that they reached. */
+async function playHistories(openMarket: (options: MarketOptions) => Promise<Market>, numRuns: number, race: boolean) {
   const reached = new Set<string | null>();
-
   const property = fc.asyncProperty(fc.array(turn, { minLength: 60, maxLength: 60 }), async (turns) => {
     const market = await openMarket({ settings: { PLATFORM_FEE_PERCENT: '3' } });
     const [seller, ...buyers] = await Promise.all([market.trader(), market.trader(), market.trader()]);
     const world: World = { market, seller, buyers, listings: [await publish(seller)], orders: [], transfers: [] };
 
-    for (const { jumpMs, racing } of turns) {
+    for (const { jumpMs, steps } of turns) {
       market.clock.advance(jumpMs);
-      await Promise.all(racing.map(({ name, pick }) => outcomeOf(Promise.resolve(actions[name](world, pick)))));
+      const started = [];
+      for (const { name, pick } of steps) {
+        started.push(outcomeOf(Promise.resolve(actions[name](world, pick))));
+        if (!race) await started.at(-1);
+      }
+      await Promise.all(started);
       await expectInvariants(market);
     }
 
@@ -117,12 +120,27 @@ test('random moves, transfers and clock jumps keep the books, reservations and p
     for (const { flag } of world.transfers) reached.add(flag);
     await market.close();
   });
-  // Races make a history hard to shrink, so the first that fails is reported whole.
-  await fc.assert(property, { seed: 88_213, numRuns: 8, unbiased: true, endOnFailure: true });
+  // Shrinking would start hundreds of servers, so the first history that fails is reported whole.
+  await fc.assert(property, { seed: 88_213, numRuns, unbiased: true, endOnFailure: true });
+  return reached;
+}
 
-  // No route opens a dispute yet.
-  const reachable = [...orderStates, ...moveNames, ...transferFlags].filter(
-    (name) => !['disputed', ...DISPUTE_MOVES].includes(name),
-  );
-  expect(reachable.filter((name) => !reached.has(name))).toEqual([]);
+const slow = { timeout: 240_000 };
+
+test(
+  'random moves, transfers and clock jumps keep the books, reservations and payouts right',
+  slow,
+  async ({ openMarket }) => {
+    const reached = await playHistories(openMarket, 8, false);
+
+    // No route opens a dispute yet.
+    const reachable = [...orderStates, ...moveNames, ...transferFlags].filter(
+      (name) => !['disputed', ...DISPUTE_MOVES].includes(name),
+    );
+    expect(reachable.filter((name) => !reached.has(name))).toEqual([]);
+  },
+);
+
+test('the same holds when each turn’s actions race', slow, async ({ openMarket }) => {
+  expect(await playHistories(openMarket, 4, true)).toContain('paid');
 });

@@ -17,6 +17,15 @@ test.for([
   ['ไดว่า', 'Daiwa Tatula'],
   ['4000', 'Stella SW4000HG'],
   ['๔๐๐๐', 'Stella SW4000HG'],
+  ['รอก', 'เซ็ตรอกพร้อมคัน'],
+  ['น้ำ', 'เหยื่อผิวน้ำ'],
+  ['ถุง', 'ถุงมือตกปลา'],
+  ['ไฟ', 'ไฟฉายคาดหัว'],
+  ['ลิป', 'ลิปกริปเปอร์'],
+  ['1000', 'สายเอ็น 1,000 เมตร'],
+  ['pe 2', 'สาย PE 2.0'],
+  ['abu garcia', 'ขายรอกอาบู'],
+  ['อาบู', 'Abu Garcia Revo'],
   ['TATU', 'Daiwa Tatula'],
   ['น\u0e4d\u0e49\u0e32', 'กล่องกันน้ำ'],
   ['น้ำ', 'กล่องกันน\u0e4d\u0e49\u0e32'],
@@ -31,6 +40,12 @@ test.for([
   ['รอก', 'กรุณากรอกที่อยู่'],
   ['ข้าว', 'เหยื่อสีขาว'],
   ['สปูน', 'ขายสปูลสำรอง'],
+  ['กบ', 'คันตกบนเรือ'],
+  ['กบ', 'รอกบอดี้โลหะ'],
+  ['กบ', 'หัวจิ๊กบอล'],
+  ['กบยาง', 'รอกบอดี้ยาง'],
+  ['pe 0.8', 'PE 0.6 ถัก 8'],
+  ['pe 2', 'สาย PE 1.2'],
   ['daiwa stella', 'Daiwa Tatula'],
 ] as const)('%s does not find %s', async ([q, title], { market }) => {
   expect(await finds(market, q, title)).toBe(false);
@@ -97,4 +112,18 @@ test('an edit is found by its new words and price, and not by the old', async ({
   expect(await count({ q: 'vanford', maxPriceSatang: 500 })).toBe(1);
   expect(await count({ q: 'stella' })).toBe(0);
   expect(await count({ minPriceSatang: 501 })).toBe(0);
+});
+
+test('a price range by newest holds exactly the prices inside it, at the edges of bands too', async ({ market }) => {
+  const seller = await market.trader();
+  const prices = [100, 127, 128, 4095, 4096, 4351, 4352, 65_535, 65_536, 120_000, 49_999_999, 50_000_000];
+  for (const priceSatang of prices) await publish(seller, { priceSatang });
+
+  for (const minPriceSatang of [0, ...prices]) {
+    for (const maxPriceSatang of [...prices, 60_000_000].filter((max) => max >= minPriceSatang)) {
+      const { items } = await market.guest.listings.search({ sellerId: seller.id, minPriceSatang, maxPriceSatang });
+      const inside = prices.filter((price) => price >= minPriceSatang && price <= maxPriceSatang);
+      expect(items.map((item) => item.priceSatang)).toEqual(inside.reverse());
+    }
+  }
 });

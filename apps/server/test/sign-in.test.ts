@@ -99,3 +99,22 @@ test('the database holds no password or refresh token', async ({ market }) => {
   expect(JSON.stringify(rows)).toContain(decodeJwt(accessToken).sub);
   for (const secret of [PASSWORD, refreshToken]) expect(JSON.stringify(rows)).not.toContain(secret);
 });
+
+test('a lost refresh can still be repeated the next day', async ({ market }) => {
+  const first = await newSession(market);
+  await market.auth.refresh(first);
+  market.clock.advance(24 * 60 * MINUTE_MS);
+  const second = await market.auth.refresh(first);
+  expect(await statusWith(market, (await market.auth.refresh(second)).accessToken)).toBe(200);
+});
+
+test('a copied refresh token ends the session once both holders have used it', async ({ market }) => {
+  const copied = await newSession(market);
+  const owners = await market.auth.refresh(copied);
+  market.clock.advance(5 * MINUTE_MS);
+  const strangers = await market.auth.refresh(copied);
+  market.clock.advance(5 * MINUTE_MS);
+
+  expect(await outcomeOf(market.auth.refresh(owners))).toBe('UNAUTHORIZED');
+  expect(await statusWith(market, strangers.accessToken)).toBe(401);
+});

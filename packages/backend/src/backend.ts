@@ -52,9 +52,11 @@ export async function transact<Result>(backend: Backend, work: (tx: Tx) => Promi
   for (let attempt = 1; ; attempt++) {
     const signals: Signal[] = [];
     try {
-      const result = await backend.db
-        .transaction()
-        .execute((db) => work({ ...backend, db, signal: (signal) => signals.push(signal) }));
+      const result = await backend.db.transaction().execute((db) => {
+        // One instant for the whole transaction, so that a deadline cannot pass in the middle of it.
+        const now = backend.now();
+        return work({ ...backend, db, now: () => now, signal: (signal) => signals.push(signal) });
+      });
       backend.publish(signals);
       return result;
     } catch (error) {

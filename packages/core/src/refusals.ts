@@ -58,11 +58,7 @@ const refusals = {
   ),
   ALREADY_REVIEWED: refusal(409, 'You have already reviewed this order.', 'คุณรีวิวคำสั่งซื้อนี้แล้ว'),
   AMOUNT_MISMATCH: refusal(409, 'The transfer is not for the order’s exact total.', 'ยอดโอนไม่ตรงกับยอดของคำสั่งซื้อ'),
-  REFERENCE_MISMATCH: refusal(
-    409,
-    'The transfer carries the reference of another order.',
-    'รายการโอนนี้มีรหัสอ้างอิงของคำสั่งซื้ออื่น',
-  ),
+  REFERENCE_MISMATCH: refusal(409, 'The transfer is known to be meant for another order.', 'รายการโอนนี้เป็นของคำสั่งซื้ออื่น'),
   TRANSFER_USED: refusal(409, 'This transfer has already paid an order.', 'รายการโอนนี้ถูกใช้ชำระคำสั่งซื้ออื่นแล้ว'),
   TRANSFER_CONFLICT: refusal(
     409,

@@ -1,5 +1,5 @@
 import { createHash, createHmac, randomBytes } from 'node:crypto';
-import { type Backend, newId } from '@tackle/backend';
+import { type Backend, newId, transact } from '@tackle/backend';
 import { DAY_MS, MINUTE_MS, Refusal, type Tokens } from '@tackle/core';
 import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
@@ -7,6 +7,7 @@ import type { Keys } from '../keys';
 import { authDb } from './tables';
 
 const ACCESS_LIFE_MS = 15 * MINUTE_MS;
+const RACE_WINDOW_MS = MINUTE_MS;
 const IDLE_SESSION_LIFE_MS = 90 * DAY_MS;
 
 export interface Session {
@@ -15,6 +16,9 @@ export interface Session {
 }
 
 const hashOf = (refreshToken: string) => createHash('sha256').update(refreshToken).digest('base64url');
+
+/** The id is as hard to guess as a secret, and only the session's own tokens carry it. */
+const sessionIdOf = (refreshToken: string) => /^(\w+)\./.exec(refreshToken)?.[1] ?? '';
 
 export type Sessions = ReturnType<typeof createSessions>;
 
@@ -45,11 +49,17 @@ export function createSessions(backend: Backend, keys: Keys, onEnd: (sessionId: 
     return claims;
   }
 
+  async function end(refreshToken: string): Promise<void> {
+    const id = sessionIdOf(refreshToken);
+    await db.deleteFrom('sessions').where('id', '=', id).execute();
+    onEnd(id);
+  }
+
   return {
     async start(subject: string): Promise<Tokens> {
       const now = backend.now();
       const session = { id: newId(backend), subject };
-      const refreshToken = randomBytes(32).toString('base64url');
+      const refreshToken = `${session.id}.${randomBytes(32).toString('base64url')}`;
       await db.deleteFrom('sessions').where('subject', '=', subject).where('expiresAt', '<=', now).execute();
       await db
         .insertInto('sessions')
@@ -57,6 +67,7 @@ export function createSessions(backend: Backend, keys: Keys, onEnd: (sessionId: 
           ...session,
           refreshHash: hashOf(refreshToken),
           createdAt: now,
+          rotatedAt: now,
           expiresAt: now + IDLE_SESSION_LIFE_MS,
         })
         .execute();
@@ -64,32 +75,46 @@ export function createSessions(backend: Backend, keys: Keys, onEnd: (sessionId: 
     },
 
     /**
-     * Each refresh token derives from the last, which stays valid until its successor is used.
-     * So a retry after a lost reply, or a second tab, gets the same successor and is not signed out.
+     * The last token stays valid until its successor is used, so a retry after a lost reply is not signed out.
+     * Any other token of the session means that it was copied, and ends the session.
      */
     async refresh(refreshToken: string): Promise<Tokens> {
-      const now = backend.now();
-      const successor = createHmac('sha256', keys.refreshToken).update(refreshToken).digest('base64url');
       const hash = hashOf(refreshToken);
-      const session = await db
-        .updateTable('sessions')
-        .set({ previousRefreshHash: hash, refreshHash: hashOf(successor), expiresAt: now + IDLE_SESSION_LIFE_MS })
-        .where((eb) => eb.or([eb('refreshHash', '=', hash), eb('previousRefreshHash', '=', hash)]))
-        .where('expiresAt', '>', now)
-        .returning(['id', 'subject'])
-        .executeTakeFirstOrThrow(() => new Refusal('UNAUTHORIZED'));
-      return tokensFor(session, successor);
+      const renewed = await transact(backend, async (tx) => {
+        const now = tx.now();
+        const sessions = authDb(tx.db).updateTable('sessions').where('id', '=', sessionIdOf(refreshToken));
+        const session = await sessions
+          .set(({ ref }) => ({ expiresAt: ref('expiresAt') }))
+          .where('expiresAt', '>', now)
+          .returningAll()
+          .executeTakeFirstOrThrow(() => new Refusal('UNAUTHORIZED'));
+        const isRacing = now - session.rotatedAt <= RACE_WINDOW_MS;
+        if (hash !== session.refreshHash && hash !== session.previousRefreshHash) {
+          if (isRacing) throw new Refusal('UNAUTHORIZED');
+          return undefined;
+        }
+        // Two tabs that refresh together must both get the same successor.
+        const rotatedAt = isRacing && hash === session.previousRefreshHash ? session.rotatedAt : now;
+        const secret = createHmac('sha256', keys.refreshToken)
+          .update(`${refreshToken} ${rotatedAt}`)
+          .digest('base64url');
+        const successor = `${session.id}.${secret}`;
+        await sessions
+          .set({
+            previousRefreshHash: hash,
+            refreshHash: hashOf(successor),
+            rotatedAt,
+            expiresAt: now + IDLE_SESSION_LIFE_MS,
+          })
+          .execute();
+        return { session, successor };
+      });
+      if (renewed) return tokensFor(renewed.session, renewed.successor);
+      await end(refreshToken);
+      throw new Refusal('UNAUTHORIZED');
     },
 
-    async end(refreshToken: string): Promise<void> {
-      const hash = hashOf(refreshToken);
-      const session = await db
-        .deleteFrom('sessions')
-        .where((eb) => eb.or([eb('refreshHash', '=', hash), eb('previousRefreshHash', '=', hash)]))
-        .returning('id')
-        .executeTakeFirst();
-      if (session) onEnd(session.id);
-    },
+    end,
 
     async verify(accessToken: string): Promise<Session> {
       const claims = await claimsOf(accessToken);

@@ -9,6 +9,7 @@ type AuthTables = {
     refreshHash: string;
     previousRefreshHash: string | null;
     createdAt: number;
+    rotatedAt: number;
     expiresAt: number;
   };
 };
@@ -21,8 +22,9 @@ export const authMigrations: Record<string, Migration> = {
     `create table sessions (
       id text primary key,
       subject text not null references credentials (subject),
-      "refreshHash" text not null unique,
-      "previousRefreshHash" text unique,
+      "refreshHash" text not null,
+      "previousRefreshHash" text,
+      "rotatedAt" bigint not null,
       "createdAt" bigint not null,
       "expiresAt" bigint not null)`,
     'create index "sessionsOfSubject" on sessions (subject)',

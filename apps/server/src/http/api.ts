@@ -48,6 +48,8 @@ export async function apiRoutes(app: FastifyInstance, { host }: { host: Host }):
     method: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     url: `${API_PREFIX}/*`,
     async handler(request, reply) {
+      // oRPC would build nested values from a name like `q[9][9]`, and no route takes any.
+      if (Object.keys(Object(request.query)).some((name) => name.includes('['))) throw new Refusal('BAD_REQUEST');
       reply.header('cache-control', 'no-store');
       const context = callContextOf(host, request);
       const { matched } = await handler.handle(request, reply, { prefix: API_PREFIX, context });

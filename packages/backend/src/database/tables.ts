@@ -126,6 +126,8 @@ export type Tables = {
     amountSatang: number;
     receivedAt: number;
     rawRef: string;
+    /** `rawRef` however it was typed, which is what is unique. */
+    refKey: string;
     payRef: string | null;
     senderRef: string | null;
     source: 'staff' | 'simulation';

@@ -3,14 +3,20 @@ import { brandKeyOf, brandKeysStartingWith, brandNameOf } from '../search';
 
 const MOST_SUGGESTIONS = 8;
 
-export async function countBrand({ db }: Tx, brand: string, change: 1 | -1): Promise<void> {
-  const key = brandKeyOf(brand);
-  if (key === '') return;
+export async function moveBrandCount({ db }: Tx, from = '', to = ''): Promise<void> {
+  const changes = [
+    { key: brandKeyOf(from), name: brandNameOf(from), listingCount: -1 },
+    { key: brandKeyOf(to), name: brandNameOf(to), listingCount: 1 },
+  ];
+  if (changes[0]?.key === changes[1]?.key) return;
   await db
     .insertInto('brands')
-    .values({ key, name: brandNameOf(brand), listingCount: change })
+    // In key order, so that two opposite edits cannot deadlock.
+    .values(changes.filter(({ key }) => key !== '').sort((a, b) => (a.key < b.key ? -1 : 1)))
     .onConflict((conflict) =>
-      conflict.column('key').doUpdateSet((eb) => ({ listingCount: eb('brands.listingCount', '+', change) })),
+      conflict
+        .column('key')
+        .doUpdateSet((eb) => ({ listingCount: eb('brands.listingCount', '+', eb.ref('excluded.listingCount')) })),
     )
     .execute();
 }

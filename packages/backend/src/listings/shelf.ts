@@ -2,7 +2,7 @@ import type { ListingStatus } from '@tackle/core';
 import type { Selectable } from 'kysely';
 import type { Tx } from '../backend';
 import type { Tables } from '../database/tables';
-import { countBrand } from './brands';
+import { moveBrandCount } from './brands';
 
 export type Product = Selectable<Tables['products']>;
 
@@ -23,10 +23,7 @@ export async function announceChange(tx: Tx, before: Unit | undefined, after: Un
     if (leaving) await tx.search.remove(tx.db, leaving);
     if (entering) await tx.search.add(tx.db, entering);
   }
-  if (leaving?.brand !== entering?.brand) {
-    if (leaving) await countBrand(tx, leaving.brand, -1);
-    if (entering) await countBrand(tx, entering.brand, 1);
-  }
+  await moveBrandCount(tx, leaving?.brand, entering?.brand);
 
   tx.signal({ topic: `listing:${after.id}` });
   tx.signal({ topic: `user:${after.product.sellerId}` });

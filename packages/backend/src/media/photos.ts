@@ -32,17 +32,19 @@ export async function addPhoto(backend: Backend, ownerId: string, purpose: Media
 
 /** The photos behind URLs, in order. Refuses, at `field`, any that the owner did not upload for this purpose. */
 export async function ownPhotos(
-  backend: Backend,
+  tx: Tx,
   { ownerId, purpose, field }: { ownerId: string; purpose: MediaPurpose; field: string },
   urls: string[],
 ): Promise<StoredPhoto[]> {
-  const ids = urls.map((url) => backend.photos.idOf(url) ?? '');
-  const rows = await backend.db
-    .selectFrom('media')
-    .select(['id', 'width', 'height', 'placeholder'])
+  const ids = urls.map((url) => tx.photos.idOf(url) ?? '');
+  // An update, so that the rows are locked against the sweep until they are held.
+  const rows = await tx.db
+    .updateTable('media')
+    .set(({ ref }) => ({ checkUseAt: ref('checkUseAt') }))
     .where('id', 'in', ids)
     .where('ownerId', '=', ownerId)
     .where('purpose', '=', purpose)
+    .returning(['id', 'width', 'height', 'placeholder'])
     .execute();
   return ids.map((id) => {
     const photo = rows.find((row) => row.id === id);

@@ -1,4 +1,4 @@
-import { invalidField, MINUTE_MS, Refusal, type TransferFields, type TransferFlag } from '@tackle/core';
+import { cleanDigits, invalidField, MINUTE_MS, Refusal, type TransferFields, type TransferFlag } from '@tackle/core';
 import type { Selectable } from 'kysely';
 import { found } from '../access';
 import { logStaffAction } from '../audit';
@@ -15,7 +15,9 @@ type Origin = { source: 'staff'; staffId: string } | { source: 'simulation'; sta
 // A bank's clock and ours may differ a little. More than this is a mistyped date.
 const CLOCK_SKEW_MS = 10 * MINUTE_MS;
 
-export async function orderIdNamedBy(db: Db, { payRef }: TransferRow): Promise<string | undefined> {
+/** The order that a transfer is known to be meant for, by its reference or because staff said so. */
+export async function orderIdNamedBy(db: Db, { payRef, flaggedOrderId }: TransferRow): Promise<string | undefined> {
+  if (flaggedOrderId !== null) return flaggedOrderId;
   if (payRef === null) return undefined;
   return (await db.selectFrom('orders').select('id').where('payRef', '=', payRef).executeTakeFirst())?.id;
 }
@@ -52,6 +54,7 @@ export async function recordTransfer(
   { source, staffId }: Origin,
 ): Promise<TransferRow> {
   const { amountSatang, receivedAt, rawRef } = fields;
+  const refKey = cleanDigits(rawRef).replace(/\s/g, '').toUpperCase();
   if (receivedAt > tx.now() + CLOCK_SKEW_MS) throw invalidField({ field: 'receivedAt', code: 'in_future' });
 
   const transfer = await tx.db
@@ -61,19 +64,20 @@ export async function recordTransfer(
       amountSatang,
       receivedAt,
       rawRef,
+      refKey,
       payRef: fields.payRef || null,
       senderRef: fields.senderRef || null,
       source,
       createdAt: tx.now(),
     })
-    .onConflict((conflict) => conflict.column('rawRef').doNothing())
+    .onConflict((conflict) => conflict.column('refKey').doNothing())
     .returningAll()
     .executeTakeFirst();
   if (!transfer) {
     const known = await tx.db
       .selectFrom('transfers')
       .selectAll()
-      .where('rawRef', '=', rawRef)
+      .where('refKey', '=', refKey)
       .executeTakeFirstOrThrow();
     if (known.amountSatang !== amountSatang) throw new Refusal('TRANSFER_CONFLICT');
     return known;

@@ -4,7 +4,7 @@ import { found } from '../access';
 import type { Backend, Db } from '../backend';
 import { fromJson } from '../database/json';
 import { cursorValues, mapPage, type PageRequest, pageSizeOf, toPage } from '../database/paging';
-import { type OrderRow, orderCards } from '../orders';
+import { type OrderRow, orderCards, partyOf } from '../orders';
 import { orderIdNamedBy, type TransferRow } from './matching';
 
 const MOST_CANDIDATES = 20;
@@ -40,26 +40,31 @@ export async function listUnmatched(db: Db, request: PageRequest): Promise<Page<
 }
 
 /** An expired QR stays payable and totals repeat, so closed orders of the same total are shown beside the open ones. */
-export async function candidatesFor(backend: Backend, transferId: string) {
+export async function candidatesFor(backend: Backend, staffId: string, transferId: string) {
   const { db } = backend;
   const now = backend.now();
   const transfer = found(await db.selectFrom('transfers').selectAll().where('id', '=', transferId).executeTakeFirst());
   const namedOrderId = await orderIdNamedBy(db, transfer);
-  const orders = db.selectFrom('orders').selectAll().orderBy('createdAt', 'desc').limit(MOST_CANDIDATES);
+  // Banks often give only the minute.
+  const paidBy = transfer.receivedAt + MINUTE_MS;
+  const orders = db.selectFrom('orders').selectAll().limit(MOST_CANDIDATES);
   const plausible = namedOrderId
     ? orders.where('id', '=', namedOrderId)
-    : orders.where('totalSatang', '=', transfer.amountSatang).where('createdAt', '>', now - limits.rivalWindowMs);
+    : orders
+        .where('totalSatang', '=', transfer.amountSatang)
+        .where('createdAt', '>', transfer.receivedAt - limits.rivalWindowMs);
   const payable = sql<boolean>`(state = 'awaiting_payment' and "expiresAt" > ${now} and "totalSatang" = ${transfer.amountSatang})`;
 
   const candidates = async (rows: OrderRow[]): Promise<Candidate[]> =>
     (await orderCards(backend, rows)).map((card, index) => ({
       ...card,
-      recipientName: fromJson(found(rows[index]).shipAddress).name,
-      // Banks often give only the minute.
-      placedAfterTransfer: card.createdAt >= transfer.receivedAt + MINUTE_MS,
+      recipientName: partyOf(found(rows[index]), staffId) ? '' : fromJson(found(rows[index]).shipAddress).name,
+      placedAfterTransfer: card.createdAt >= paidBy,
     }));
+  // The likeliest come first, so that a long list loses only the least likely.
+  const likeliest = plausible.orderBy(sql`"createdAt" >= ${paidBy}`).orderBy(sql`abs("createdAt" - ${paidBy})`);
   return {
-    open: await candidates(await plausible.where(payable).execute()),
-    rivals: await candidates(await plausible.where(({ not }) => not(payable)).execute()),
+    open: await candidates(await likeliest.where(payable).execute()),
+    rivals: await candidates(await likeliest.where(({ not }) => not(payable)).execute()),
   };
 }

@@ -13,7 +13,9 @@ export const paymentsRoutes = {
 
   unmatched: staff.payments.unmatched.handler(({ context, input }) => listUnmatched(context.backend.db, input)),
 
-  candidates: staff.payments.candidates.handler(({ context, input }) => candidatesFor(context.backend, input.id)),
+  candidates: staff.payments.candidates.handler(({ context, input }) =>
+    candidatesFor(context.backend, context.viewer.id, input.id),
+  ),
 
   match: staff.payments.match.handler(async ({ context: { backend, viewer }, input }) => {
     const transfer = await transact(backend, (tx) => matchTransfer(tx, viewer.id, input.id, input.orderId));

@@ -1,7 +1,8 @@
 import { foldThai, type SearchFilters } from '@tackle/core';
 import { brandKeyOf, knownBrandOf } from './brands';
+import { bandsCovering, priceBandsOf } from './price-bands';
 import type { SearchEntry } from './search-index';
-import { allThaiWords, splitThai, thaiRunsOf } from './thai-words';
+import { allThaiWords, shortPartsOf, splitThai, thaiRunsOf } from './thai-words';
 
 /** A query over terms. Terms hold only letters, marks, digits and `_`, so no index has anything to escape. */
 export type Match = string | { all: Match[] } | { any: Match[] };
@@ -14,9 +15,17 @@ const LONGEST_TERM = 40;
 const term = (kind: string, value: string) => `${kind}_${value.slice(0, LONGEST_TERM)}`;
 const wordTerm = (word: string) => word.slice(0, LONGEST_TERM);
 
-/** Letters and digits part ways, so `4000` finds `SW4000HG`. */
-const spacedWordsOf = (folded: string) =>
-  folded.replace(/[\u0e00-\u0e7f]/g, ' ').match(/\p{L}[\p{L}\p{M}]*|\d+/gu) ?? [];
+/** Letters and digits part ways, so `4000` finds `SW4000HG`. A number stays whole: PE 0.8 is not PE 8. */
+const spacedWordsOf = (folded: string): string[] =>
+  folded
+    .replace(/[\u0e00-\u0e7f]/g, ' ')
+    .replace(/(?<=\d),(?=\d{3}(?!\d))/g, '')
+    .replace(/(?<=\d)\.0(?!\d)/g, '')
+    .match(/\p{L}[\p{L}\p{M}]*|\d+(?:\.\d+)?/gu)
+    ?.map((word) => word.replace('.', '_')) ?? [];
+
+/** Each word joined to the next, for brands of two words. */
+const pairsOf = (words: string[]) => words.slice(1).map((word, index) => `${words[index]}${word}`);
 
 const trigramsOf = (text: string) =>
   Array.from({ length: text.length - 2 }, (_, i) => term('tri', text.slice(i, i + 3)));
@@ -44,14 +53,18 @@ function filterTermsOf({ category, condition, brand, sellerId }: SearchFilters):
 /** Parts of words are indexed for the title and brand only: in a long description they would match by chance. */
 export function termsOf(entry: SearchEntry): string[] {
   const heading = foldThai(`${entry.title} ${entry.brand}`);
-  const text = `${heading} ${foldThai(entry.description)}`;
-  const words = [...thaiRunsOf(text).flatMap(allThaiWords), ...spacedWordsOf(text)];
+  const description = foldThai(entry.description);
+  const headingWords = thaiRunsOf(heading).flatMap(allThaiWords);
+  const spacedWords = spacedWordsOf(`${heading} ${description}`);
+  const words = [...headingWords, ...thaiRunsOf(description).flatMap(allThaiWords), ...spacedWords];
   return [
     ...new Set([
       EVERY_ENTRY,
       ...filterTermsOf(entry),
+      ...priceBandsOf(entry.priceSatang),
       ...words.map(wordTerm),
-      ...[entry.brand, ...words].flatMap(brandTermsOf),
+      ...headingWords.flatMap(shortPartsOf),
+      ...[entry.brand, ...words, ...pairsOf(spacedWords)].flatMap(brandTermsOf),
       ...thaiRunsOf(heading).flatMap(trigramsOf),
       ...spacedWordsOf(heading).flatMap(prefixesOf),
     ]),
@@ -71,12 +84,27 @@ function thaiRunMatch(run: string): Match {
   return words.length > 1 ? { any: [wordByWord, thaiWordMatch(run)] } : wordByWord;
 }
 
+/** A word is also matched by a brand that it names together with the word before or after it. */
+function spacedWordMatches(words: string[]): Match[] {
+  const pairs = pairsOf(words);
+  return words.map((word, index) =>
+    wordMatch(word, term('pre', word), ...pairs.slice(Math.max(0, index - 1), index + 1).flatMap(brandTermsOf)),
+  );
+}
+
+/** The price sorts seek to a range. By age, bands keep a narrow range from walking the whole index. */
+function priceMatches({ sort = 'newest', minPriceSatang, maxPriceSatang }: SearchFilters): Match[] {
+  const isBounded = minPriceSatang !== undefined || maxPriceSatang !== undefined;
+  return sort === 'newest' && isBounded ? [{ any: bandsCovering(minPriceSatang, maxPriceSatang) }] : [];
+}
+
 export function matchOf(filters: SearchFilters): Match {
   const text = foldThai(filters.q ?? '');
   const all = [
     ...filterTermsOf(filters),
     ...thaiRunsOf(text).map(thaiRunMatch),
-    ...spacedWordsOf(text).map((word) => wordMatch(word, term('pre', word))),
+    ...spacedWordMatches(spacedWordsOf(text)),
+    ...priceMatches(filters),
   ];
   return all.length > 0 ? { all } : EVERY_ENTRY;
 }

@@ -4,6 +4,7 @@ import vocabulary from './vocabulary.json' with { type: 'json' };
 const THAI_RUN = /[\u0e01-\u0e2e\u0e30-\u0e3a\u0e40-\u0e45\u0e47-\u0e4e]+/g;
 const LEADING_VOWEL = /[\u0e40-\u0e44]/;
 const CONTINUES_SYLLABLE = /[\u0e30-\u0e3a\u0e45\u0e47-\u0e4e]/;
+const SHORTEST_REST = 3;
 
 export const thaiRunsOf = (folded: string): string[] =>
   (folded.match(THAI_RUN) ?? []).filter((run) => /[\u0e01-\u0e2e]/.test(run));
@@ -49,6 +50,10 @@ interface Span {
   end: number;
 }
 
+/** Whether a span starts inside one of the words and runs out of it, as กบ does in รอกบอดี้. */
+const straddles = ({ start, end }: Span, words: Span[]) =>
+  words.some((word) => word.start < start && start < word.end && word.end < end);
+
 /** Every tackle word in the run, longest first at each place, unless it is only the tail of another word: รอก in กรอก. */
 function tackleSpans(run: string, segments: Intl.SegmentData[]): Span[] {
   const spans: Span[] = [];
@@ -56,9 +61,11 @@ function tackleSpans(run: string, segments: Intl.SegmentData[]): Span[] {
     for (let start = index; start < index + word.length; start++) {
       if (!isSyllableEdge(run, start)) continue;
       const followsTackleWord = spans.some((span) => span.end === start);
-      const shortestEnd = start === index || followsTackleWord ? start + 2 : index + word.length + 1;
+      const shortestEnd =
+        start === index || followsTackleWord ? start + 2 : Math.max(index + word.length + 1, start + 3);
       for (let end = Math.min(run.length, start + LONGEST_WORD); end >= shortestEnd; end--) {
-        if (tackleWords.has(run.slice(start, end)) && isSyllableEdge(run, end)) spans.push({ start, end });
+        const isWord = tackleWords.has(run.slice(start, end)) && isSyllableEdge(run, end);
+        if (isWord && (followsTackleWord || !straddles({ start, end }, spans))) spans.push({ start, end });
       }
     }
   }
@@ -86,5 +93,17 @@ export function allThaiWords(run: string): string[] {
   const segments = segment(run);
   const spans = tackleSpans(run, segments);
   if (spans.length === 0) return wordsOf(segments);
-  return [...wordsOf(segments), ...spans.map(({ start, end }) => run.slice(start, end)), ...cutAt(run, spans)];
+  const general = segments.filter(
+    ({ index, segment: word }) => !straddles({ start: index, end: index + word.length }, spans),
+  );
+  return [...wordsOf(general), ...spans.map(({ start, end }) => run.slice(start, end)), ...cutAt(run, spans)];
+}
+
+/** The short head or tail of a compound, which trigrams cannot find: ถุง in ถุงมือ and น้ำ in ผิวน้ำ, but not รอก in กรอก. */
+export function shortPartsOf(word: string): string[] {
+  const lengths = [2, 3].filter((length) => word.length - length >= SHORTEST_REST);
+  return [
+    ...lengths.filter((length) => isSyllableEdge(word, length)).map((length) => word.slice(0, length)),
+    ...lengths.filter((length) => isSyllableEdge(word, word.length - length)).map((length) => word.slice(-length)),
+  ];
 }

@@ -1,8 +1,11 @@
-import { array, number, string } from 'yup';
+import { array, number, setLocale, string } from 'yup';
 import { limits, type Range } from '../limits';
 import { isPhone, nationalPhone } from '../thai/identifiers';
 import { compactCode } from '../thai/text';
 import type { ProblemCode } from './problems';
+
+// yup's own message prints the whole value, which for a deeply nested one takes seconds.
+setLocale({ mixed: { notType: 'invalid' } });
 
 /** Marks a yup message as a problem code, so that a misspelt one fails the type check. */
 export const problem = (code: ProblemCode): string => code;
@@ -44,10 +47,13 @@ export const paragraph = (range: Range) => sizedText(range, (typed) => visibleOr
 export const code = (range: Range) =>
   sizedText(range, compactCode).matches(/^[A-Z0-9]*$/, problem('letters_and_digits'));
 
-// yup would read a list, such as [12, 50], as its first number.
+// yup would read [12, 50] as 12, "12 50" as 1250 and "1e3" as 1000.
+const isPlainNumber = (given: unknown) =>
+  given == null || typeof given === 'number' || (typeof given === 'string' && /^-?\d+$/.test(given));
+
 export const integer = () =>
   number()
-    .transform((value: unknown, given: unknown) => (Array.isArray(given) ? Number.NaN : value))
+    .transform((value: unknown, given: unknown) => (isPlainNumber(given) ? value : Number.NaN))
     .integer();
 
 export const whole = ({ min, max }: Range) => integer().min(min, problem('too_small')).max(max, problem('too_large'));
