@@ -1,6 +1,6 @@
 import { describeRefusal, type Listing, type Me } from '@tackle/core';
 import { useQuery } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { change } from '@/data/query-client';
 import { reads } from '@/data/reads';
 import { WithAccount } from '@/features/account/with-account';
@@ -14,10 +14,9 @@ import { toast } from '@/ui/toast';
 import { DeleteButton } from './listing-actions';
 import { ListingForm } from './listing-form';
 
-const toMyListings = () => router.dismissTo('/my-listings');
-
 function Editor({ listing, me }: { listing: Listing; me: Me }) {
   const { t, language } = useText();
+  const navigation = useNavigation();
   const { id, status, openOrderId } = listing;
   if (listing.sellerId !== me.id) return <Missing />;
   if (status === 'reserved' || status === 'sold') {
@@ -32,11 +31,18 @@ function Editor({ listing, me }: { listing: Listing; me: Me }) {
   }
   function onSaved() {
     toast({ message: t('common.saved') });
-    toMyListings();
+    router.dismissTo('/my-listings');
+  }
+  // The listing's own screen goes too, or Back would lead to something that no longer exists.
+  function onDeleted() {
+    const routes = navigation.getState()?.routes ?? [];
+    const above = routes.length - 1 - routes.findIndex(({ params }) => Object(params).id === id);
+    if (above > 0) router.dismiss(above);
+    router.dismissTo('/my-listings');
   }
   return (
     <ListingForm listing={listing} save={(fields) => change(api.listings.update({ id, ...fields }))} onSaved={onSaved}>
-      <DeleteButton listingId={id} onDeleted={toMyListings} />
+      <DeleteButton listingId={id} onDeleted={onDeleted} />
     </ListingForm>
   );
 }
