@@ -6,6 +6,7 @@ import { useText } from '@/i18n';
 import { IconButton } from './button';
 import { ChevronLeft, ChevronRight, X } from './icons';
 import { Column, Row } from './layout';
+import { useCloseOnLeaving } from './navigation';
 import { Picture, Thumbnail } from './picture';
 import { Text } from './text';
 import { lightColors, radius, useColors, useIsWide, useReducedMotion } from './theme';
@@ -42,6 +43,7 @@ export function PhotoViewer({ urls, first = 0, onClose }: { urls: string[]; firs
   const { t } = useText();
   const { top } = useSafeAreaInsets();
   const [index, setIndex] = useState(first);
+  useCloseOnLeaving(onClose);
   const label = t('photos.nth', { nth: index + 1, total: urls.length });
   return (
     <Modal statusBarTranslucent onRequestClose={onClose} aria-label={label}>

@@ -1,7 +1,19 @@
-import { type Href, router } from 'expo-router';
+import { type Href, router, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+const TAB_PATHS = ['/', '/sell', '/orders', '/me'];
+
+export const isTab = (href: Href): boolean => TAB_PATHS.includes(typeof href === 'string' ? href : href.pathname);
 
 /** `fallback` is for a screen that was opened by a link, and so has nothing behind it. */
 export const goBack = (fallback: Href): void => (router.canGoBack() ? router.back() : router.replace(fallback));
 
-/** Returns to the tabs that are already open, where a link would stack a second set on top. */
-export const openTab = (href: string): void => (router.canDismiss() ? router.dismissTo(href) : router.navigate(href));
+/** A modal lies over every screen, so the browser's Back would otherwise change the screen under it. */
+export function useCloseOnLeaving(onClose: () => void): void {
+  const path = usePathname();
+  const [openedAt] = useState(path);
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    if (path !== openedAt) close();
+  }, [path, openedAt]);
+}

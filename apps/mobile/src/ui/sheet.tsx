@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from '@/platform/keyboard';
 import { IconButton } from './button';
 import { X } from './icons';
 import { Column, Row } from './layout';
+import { useCloseOnLeaving } from './navigation';
 import { Heading } from './text';
 import { GUTTER, radius, useColors, useIsWide } from './theme';
 
@@ -22,6 +23,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
   const colors = useColors();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+  useCloseOnLeaving(onClose);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose} aria-label={title}>
       <KeyboardAvoidingView

@@ -5,7 +5,6 @@ import { useText } from '@/i18n';
 import { Button } from './button';
 import { CircleAlert, Fish, type IconType, RotateCw } from './icons';
 import { Column } from './layout';
-import { openTab } from './navigation';
 import { centeredColumn } from './screen';
 import { Heading, Icon, Text } from './text';
 import { GUTTER, radius, type Tone, useColors } from './theme';
@@ -40,7 +39,7 @@ export function Missing() {
   const { t } = useText();
   return (
     <Empty icon={Fish} title={t('common.missingTitle')} text={t('common.missingText')}>
-      <Button label={t('common.browse')} onPress={() => openTab('/')} />
+      <Button label={t('common.browse')} href="/" />
     </Empty>
   );
 }

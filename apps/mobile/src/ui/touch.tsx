@@ -1,5 +1,7 @@
-import { type Href, Link } from 'expo-router';
+import { type Href, Link, type LinkProps, usePathname } from 'expo-router';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { pressedBySpace } from '@/platform/space-key';
+import { isTab } from './navigation';
 
 export interface TouchProps extends Omit<PressableProps, 'style'> {
   /** Makes it a link, which on the web can be opened in a new tab. */
@@ -9,14 +11,20 @@ export interface TouchProps extends Omit<PressableProps, 'style'> {
 
 // Link would flatten a `style` function, so the style passes through it under another name.
 function Dimming({ look, ...props }: PressableProps & { look: StyleProp<ViewStyle> }) {
-  return <Pressable {...props} style={({ pressed }) => [look, pressed && { opacity: 0.6 }]} />;
+  return (
+    <Pressable {...props} {...pressedBySpace(props)} style={({ pressed }) => [look, pressed && { opacity: 0.6 }]} />
+  );
 }
+
+/** From another screen it returns to the tabs that are already open, where a plain link would stack a second set. */
+const TabLink = (link: LinkProps) => <Link {...link} dismissTo={!isTab(usePathname())} />;
 
 export function Touch({ href, style, ...props }: TouchProps) {
   if (!href || props.disabled) return <Dimming role="button" look={style} {...props} />;
+  const Anchor = isTab(href) ? TabLink : Link;
   return (
-    <Link href={href} asChild>
+    <Anchor href={href} asChild>
       <Dimming look={style} {...props} />
-    </Link>
+    </Anchor>
   );
 }

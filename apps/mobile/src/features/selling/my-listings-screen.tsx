@@ -11,7 +11,6 @@ import { Button, IconButton } from '@/ui/button';
 import { ChipGroup } from '@/ui/choices';
 import { Pencil, Plus, Tag } from '@/ui/icons';
 import { Card, Row } from '@/ui/layout';
-import { openTab } from '@/ui/navigation';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
@@ -72,7 +71,7 @@ function MyListings({ myId }: { myId: string }) {
       }
       empty={
         <Empty icon={Tag} title={t('selling.none')} text={t('selling.noneText')}>
-          <Button kind="main" label={t('selling.start')} onPress={() => openTab('/sell')} />
+          <Button kind="main" label={t('selling.start')} href="/sell" />
         </Empty>
       }
     />
@@ -81,7 +80,7 @@ function MyListings({ myId }: { myId: string }) {
 
 export function MyListingsScreen() {
   const { t } = useText();
-  const sell = <IconButton icon={Plus} color="onBrand" label={t('selling.start')} onPress={() => openTab('/sell')} />;
+  const sell = <IconButton icon={Plus} color="onBrand" label={t('selling.start')} href="/sell" />;
   return (
     <Screen title={t('selling.myListings')} backTo="/me" actions={sell}>
       <WithAccount>{(me) => <MyListings myId={me.id} />}</WithAccount>

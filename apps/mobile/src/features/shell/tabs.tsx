@@ -1,5 +1,6 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { CountBadge } from '@/ui/badge';
 import { Row } from '@/ui/layout';
 import { Icon, Text } from '@/ui/text';
@@ -7,7 +8,10 @@ import { radius, useColors, useIsWide } from '@/ui/theme';
 import { Touch } from '@/ui/touch';
 import { useDestinations } from './destinations';
 
-function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+// Already on for phones. Without it a browser only covers the other tabs, and the keyboard still walks through them.
+enableScreens();
+
+function TabBar({ state, insets }: BottomTabBarProps) {
   const colors = useColors();
   return (
     <Row
@@ -22,12 +26,11 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touch
             key={href}
-            role="link"
             aria-label={count > 0 ? `${label} (${count})` : label}
             aria-current={current ? 'page' : undefined}
             accessibilityState={{ selected: current }}
             // With its own params, so that Home comes back with its filters.
-            onPress={() => route && navigation.navigate(route.name, route.params)}
+            href={{ pathname: href, params: { ...route?.params } }}
             style={styles.tab}
           >
             <View style={[styles.pill, current && { backgroundColor: colors.infoTint }]}>

@@ -1,12 +1,11 @@
 import type { Me } from '@tackle/core';
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { NotificationBell } from '@/features/notifications/bell';
 import { useText } from '@/i18n';
 import { CountBadge } from '@/ui/badge';
 import { Landmark } from '@/ui/icons';
 import { Column, Row } from '@/ui/layout';
-import { openTab } from '@/ui/navigation';
 import { centeredColumn } from '@/ui/screen';
 import { Icon, Text } from '@/ui/text';
 import { GUTTER, radius, TOUCH_SIZE, useColors } from '@/ui/theme';
@@ -29,7 +28,7 @@ export function TopBar({ me }: { me?: Me }) {
 
   return (
     <Row gap={4} role="navigation" style={[centeredColumn('wide'), styles.bar]}>
-      <Touch role="link" onPress={() => openTab('/')} style={styles.brand}>
+      <Touch href="/" style={styles.brand}>
         <BrandMark size={36} />
         <Text variant="title" color="onBrand">
           {t('common.appName')}
@@ -39,9 +38,8 @@ export function TopBar({ me }: { me?: Me }) {
       {links.map(({ href, icon, label, count }) => (
         <Touch
           key={href}
-          role="link"
+          href={href}
           aria-current={path === href ? 'page' : undefined}
-          onPress={() => (href.startsWith('/staff') ? router.navigate(href) : openTab(href))}
           style={[styles.link, path === href && { backgroundColor: colors.brandRaised }]}
         >
           <Icon icon={icon} color="onBrand" />
