@@ -1,0 +1,152 @@
+import { limits } from '@tackle/core';
+import { PHONE } from '../testkit/market';
+import { ADDRESS, publish, REEL, saleAt } from '../testkit/trade';
+import { addPhotos, expectColour } from './support/photos';
+import { fieldsOf, scanScreen } from './support/qr';
+import { checkOut, describeReel, expectPrices, filterBy, recordTransfer, signUp } from './support/steps';
+import { expect, test } from './support/test';
+
+test('1. signing up leads to an empty Home, and the profile exists', async ({ visit }) => {
+  const angler = await visit('/');
+  await signUp(angler, 'Somchai');
+  await angler.isOn('No items match – widen your filters.');
+
+  await angler.goTo('Me');
+  await angler.sees('No reviews yet');
+  await angler.press('Edit profile');
+  await expect(angler.field('Display name')).toHaveValue('Somchai');
+  await expect(angler.field('Phone')).toHaveValue(PHONE);
+});
+
+test('2. a published reel is found by its category and price', async ({ market, visit }) => {
+  const rival = await market.trader();
+  await publish(rival, { category: 'rod', priceSatang: 110_000 });
+  await publish(rival, { priceSatang: 150_100 });
+  const seller = await visit('/', { as: await market.trader() });
+  await seller.goTo('Sell');
+  await addPhotos(seller, 'Photos');
+  await describeReel(seller);
+  await seller.press('Publish');
+  await seller.isOn('My listings');
+  await expect(seller.group(REEL.title)).toContainText('On sale');
+
+  await seller.press('Back');
+  await seller.goTo('Home');
+  await filterBy(seller, ['Reel'], { 'Minimum price': '1,000', 'Maximum price': '1,500' });
+  await expectPrices(seller, ['฿1,200']);
+  await seller.open(REEL.title);
+  await seller.sees('+ ฿50 shipping');
+  await expect(seller.control('Buy')).toBeDisabled();
+});
+
+test('3. checkout shows a QR for the total, counts down and reserves the listing', async ({ market, visit }) => {
+  const listing = await publish(await market.trader());
+  const account = await market.trader();
+  const onlooker = await visit(`/listings/${listing.id}`);
+  const buyer = await visit(`/listings/${listing.id}`, { as: account });
+  await checkOut(buyer);
+
+  const qr = fieldsOf(await scanScreen(buyer));
+  const [order] = (await account.api.orders.list({ role: 'buyer' })).items;
+  const { payRef } = await account.api.orders.get({ id: order?.id ?? '' });
+  expect(qr['54']).toBe('1250.00');
+  expect(fieldsOf(qr['62'])['05']).toBe(payRef);
+
+  const countdown = buyer.screen.getByRole('timer');
+  await expect(countdown).toHaveText(/^29:\d\d$/);
+  const earlier = await countdown.innerText();
+  await expect.poll(async () => (await countdown.innerText()) < earlier).toBe(true);
+  await onlooker.sees('Reserved');
+  await expect(onlooker.control('Buy')).toBeDisabled();
+});
+
+test('4. a matched transfer turns checkout to Paid and notifies both', async ({ market, visit }) => {
+  const sale = await saleAt(market, 'awaiting_payment');
+  const buyer = await visit(`/orders/${sale.id}/pay`, { as: sale.buyer });
+  const seller = await visit('/', { as: sale.seller });
+  const staff = await visit('/me', { as: await market.staff() });
+  await buyer.sees('Time left to pay');
+
+  await staff.press('Staff queue');
+  await recordTransfer(staff, '1250');
+  await expect(staff.group(sale.order.payRef)).toContainText(ADDRESS.name);
+  await expect(staff.text('This order was placed after the money arrived.')).toBeHidden();
+  await Promise.all([
+    staff.confirm('Match', 'Yes, mark the order paid'),
+    expect(seller.status('The buyer paid ฿1,250. Time to ship.')).toBeVisible(),
+  ]);
+  await staff.isOn('No transfers are waiting');
+  await buyer.isOn('Paid');
+
+  await seller.press('Notifications (2)');
+  await seller.open('The buyer paid ฿1,250. Time to ship.');
+  await seller.isOn('Ship the item');
+  await buyer.page.goto('/notifications');
+  await buyer.sees('We received your ฿1,250 and are holding it.');
+});
+
+test('5. a transfer of another amount stays unmatched', async ({ market, visit }) => {
+  const sale = await saleAt(market, 'awaiting_payment');
+  const staff = await visit('/staff/payments', { as: await market.staff() });
+  await recordTransfer(staff, '1200');
+  await staff.sees('No order is awaiting exactly this amount, so it stays unmatched.');
+  await expect(staff.control('Match')).toBeHidden();
+  await staff.press('All transfers');
+  await expect(staff.control(/^฿1,200\.00 TX88213/)).toBeVisible();
+
+  const buyer = await visit(`/orders/${sale.id}`, { as: sale.buyer });
+  await buyer.isOn('Awaiting payment');
+});
+
+test('6. an unpaid order expires and frees its listing', async ({ market, visit }) => {
+  const listing = await publish(await market.trader());
+  const buyer = await visit(`/listings/${listing.id}`, { as: await market.trader() });
+  await checkOut(buyer);
+  await buyer.sees('Time left to pay');
+
+  market.clock.advance(limits.payWithinMs);
+  await buyer.isOn('The time to pay has run out');
+  await buyer.press('Back to the listing');
+  await expect(buyer.control('Buy')).toBeEnabled();
+  await buyer.press('Back');
+  await buyer.goTo('Orders');
+  await expect(buyer.item(REEL.title)).toContainText('Cancelled');
+});
+
+test('7. Mark shipped needs a proof photo', async ({ market, visit }) => {
+  const sale = await saleAt(market, 'paid');
+  const seller = await visit('/orders', { as: sale.seller });
+  await seller.switchTo(/^Selling/);
+  await seller.open(REEL.title);
+  await seller.sees(new RegExp(ADDRESS.line1));
+  await seller.press('Thailand Post');
+  await seller.fill({ 'Tracking number': 'eb 1234 5678 5 th' });
+  await seller.press('Mark shipped');
+  await expect(seller.screen.getByRole('alert')).toHaveText('Add a photo.');
+  await seller.isOn('Paid');
+
+  await addPhotos(seller, 'Proof of shipment', ['red']);
+  await seller.press('Mark shipped');
+  await seller.isOn('Shipped');
+  await seller.sees('EB123456785TH');
+  await expectColour(seller.control('Proof of shipment'), 'red');
+});
+
+test('8. confirming and reviewing completes the order and rates the seller', async ({ market, visit }) => {
+  const sale = await saleAt(market, 'shipped');
+  const seller = await visit(`/orders/${sale.id}`, { as: sale.seller });
+  const buyer = await visit(`/orders/${sale.id}`, { as: sale.buyer });
+  await buyer.confirm('Confirm received', 'Yes, release the money');
+  await buyer.isOn('Completed');
+  await buyer.choose('4 stars');
+  await buyer.fill({ 'Comment (optional)': 'Smooth, and well packed.' });
+  await buyer.press('Post review');
+  await buyer.isOn('The buyer’s review');
+  await seller.sees('Your payout of ฿1,250.00 is pending.');
+
+  await buyer.open('ร้านลุงชัย');
+  await buyer.isOn('Storefront');
+  await buyer.sees('4.0');
+  await buyer.switchTo('Reviews');
+  await buyer.sees('Smooth, and well packed.');
+});

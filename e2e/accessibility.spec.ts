@@ -1,0 +1,67 @@
+import AxeBuilder from '@axe-core/playwright';
+import { enterTransfer, publish, REEL, saleAt } from '../testkit/trade';
+import type { Person } from './support/person';
+import { DESKTOP, expect, test } from './support/test';
+
+/** Checks the screen once `landmark`, a part of its content, has loaded. */
+async function audit(person: Person, landmark: string | RegExp) {
+  await person.sees(landmark);
+  const { violations } = await new AxeBuilder({ page: person.page }).setLegacyMode().analyze();
+  const grave = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  expect.soft(grave, `The screen with ${landmark}`).toEqual([]);
+}
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test.describe(`axe finds nothing serious in ${colorScheme}`, () => {
+    test('for a buyer', async ({ market, visit }) => {
+      const sale = await saleAt(market, 'completed', { fields: { title: 'Daiwa Tatula' } });
+      await publish(sale.seller);
+      const buyer = await visit('/', { as: sale.buyer, colorScheme });
+      await audit(buyer, REEL.title);
+      await buyer.press('Filter & sort');
+      await audit(buyer, 'Shimano');
+      await buyer.press('Close');
+      await buyer.goTo('Orders');
+      await audit(buyer, 'Daiwa Tatula');
+      await buyer.open('Daiwa Tatula');
+      await audit(buyer, 'Post review');
+      await buyer.open('ร้านลุงชัย');
+      await audit(buyer, REEL.title);
+      await buyer.open(REEL.title);
+      await audit(buyer, 'Details');
+      await buyer.press('Buy');
+      await audit(buyer, 'Tap your area to fill in the rest');
+      await buyer.press('Pay ฿1,250.00');
+      await audit(buyer, 'Time left to pay');
+    });
+
+    test('for a seller', async ({ market, visit }) => {
+      const sale = await saleAt(market, 'paid');
+      const seller = await visit('/sell', { as: sale.seller, colorScheme });
+      await seller.press('Publish');
+      await audit(seller, 'Add a photo.');
+      await seller.goTo('Me');
+      await audit(seller, 'Language');
+      await seller.press('My listings');
+      await audit(seller, REEL.title);
+      await seller.press('Back');
+      await seller.press(/^Notifications/);
+      await audit(seller, /Time to ship/);
+      await seller.open('Time to ship');
+      await audit(seller, 'Ship the item');
+    });
+
+    test('for a guest, and for staff on a desktop', async ({ market, visit }) => {
+      await saleAt(market, 'awaiting_payment');
+      await enterTransfer(market, 125_000);
+      const guest = await visit('/', { colorScheme });
+      await audit(guest, 'Look around first');
+      await guest.press('Sign in');
+      await audit(guest, 'Username');
+      const staff = await visit('/staff/payments', { as: await market.staff(), colorScheme, ...DESKTOP });
+      await audit(staff, 'Match');
+    });
+  });
+}
