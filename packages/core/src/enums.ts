@@ -50,7 +50,63 @@ export type DisbursementState = (typeof disbursementStates)[number];
 export const transferFlags = ['late', 'wrong_amount', 'second'] as const;
 export type TransferFlag = (typeof transferFlags)[number];
 
-export const mediaPurposes = ['listing', 'post', 'profile', 'ship_proof', 'dispute', 'kyc'] as const;
+/** `booked` is the operator's own money, such as interest. `void` is a hand entry that was a mistake. */
+export const transferStatuses = ['unmatched', 'matched', 'returned', 'booked', 'void'] as const;
+export type TransferStatus = (typeof transferStatuses)[number];
+
+export const transferSources = ['staff', 'feed', 'statement', 'simulation'] as const;
+export type TransferSource = (typeof transferSources)[number];
+
+export const payoutKinds = ['promptpay', 'bank'] as const;
+
+/** `bank` grows by debits. Every other account says whose that money is, and grows by credits. */
+export const ledgerAccounts = ['bank', 'unmatched', 'escrow', 'payouts_owed', 'refunds_owed', 'fees'] as const;
+export type LedgerAccount = (typeof ledgerAccounts)[number];
+
+export const depositBookings = ['interest', 'operator_deposit'] as const;
+export const withdrawalBookings = ['bank_charge', 'operator_withdrawal'] as const;
+export type WithdrawalBooking = (typeof withdrawalBookings)[number];
+
+export const entryKinds = [
+  'deposit',
+  'escrow',
+  'fee',
+  ...disbursementKinds,
+  'sent',
+  ...depositBookings,
+  ...withdrawalBookings,
+  'opening_balance',
+  'correction',
+] as const;
+export type EntryKind = (typeof entryKinds)[number];
+
+export const staffActions = [
+  'transfer_entered',
+  'transfer_matched',
+  'transfer_flagged',
+  'transfer_unflagged',
+  'transfer_reordered',
+  'transfer_returned',
+  'transfer_voided',
+  'transfer_booked',
+  'duplicate_settled',
+  'alert_dismissed',
+  'payment_claim_dismissed',
+  'statement_imported',
+  'withdrawal_explained',
+  'opening_balance_booked',
+  'disbursement_claimed',
+  'disbursement_released',
+  'disbursement_sent',
+  'disbursement_failed',
+  'disbursements_exported',
+] as const;
+export type StaffAction = (typeof staffActions)[number];
+
+export const sheetEncodings = ['utf-8', 'windows-874'] as const;
+export type SheetEncoding = (typeof sheetEncodings)[number];
+
+export const mediaPurposes = ['listing', 'post', 'profile', 'ship_proof', 'slip', 'dispute', 'kyc'] as const;
 export type MediaPurpose = (typeof mediaPurposes)[number];
 
 const publicPurposes: readonly MediaPurpose[] = ['listing', 'post', 'profile'];

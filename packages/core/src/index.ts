@@ -7,6 +7,8 @@ export * from './money';
 export * from './orders/moves';
 export * from './promptpay';
 export * from './refusals';
+export * from './sheet-problems';
+export * from './thai/banks';
 export * from './thai/couriers';
 export * from './thai/identifiers';
 export * from './thai/text';

@@ -33,6 +33,9 @@ export const limits = {
   transferSatang: { min: 1, max: 10_000_000_000 },
   bankReference: { min: 1, max: 100 },
   senderName: { min: 0, max: 200 },
+  staffNote: { min: 5, max: 500 },
+  accountName: { min: 2, max: 100 },
+  accountNumber: { min: 10, max: 15 },
 
   payWithinMs: 30 * MINUTE_MS,
   shipWithinMs: 5 * DAY_MS,
@@ -43,6 +46,15 @@ export const limits = {
   commonDailyTransferLimitSatang: 5_000_000,
   /** How far back closed orders count as rivals for a transfer that has no reference. */
   rivalWindowMs: 7 * DAY_MS,
+  /** Two records of one deposit may differ by this much in time. */
+  pairingWindowMs: 2 * MINUTE_MS,
+  /** Gives the owner of a taken-over account, or a buyer who never confirmed, time to speak up. */
+  payoutHoldMs: 72 * HOUR_MS,
+  /** For this long a claimed payment is its claimer's alone. After that a colleague may close it. */
+  claimLifeMs: HOUR_MS,
+
+  sheetBytes: 20 * 1024 * 1024,
+  statementRows: 100_000,
 
   photoBytes: 25 * 1024 * 1024,
   photoPixels: 60_000_000,

@@ -11,7 +11,7 @@ export const HEARTBEAT_MS = 25_000;
 /** Anyone may watch these. */
 export type PublicTopic = `search:${Category | 'all'}` | `listing:${string}` | `user:${string}`;
 /** Nobody can ask for these: they go to the users whom they concern. */
-export type PrivateTopic = 'orders' | 'notifications' | 'me';
+export type PrivateTopic = 'orders' | 'notifications' | 'me' | 'money';
 /** A topic names a group of reads that may have gone stale. It never carries their data. */
 export type Topic = PublicTopic | PrivateTopic | 'staff';
 

@@ -6,6 +6,8 @@ import { compactCode } from './thai/text';
 export interface Payee {
   kind: 'mobile' | 'national_id' | 'wallet' | 'biller';
   id: string;
+  /** SCB sends its callback only for a QR whose third reference starts with the prefix that it assigned. */
+  ref3?: string;
 }
 
 /** Its check digit is wrong, so no bank can register it and a test QR can never be paid. */
@@ -31,14 +33,14 @@ export function parseBillerId(typed: string): Payee | undefined {
   return /^\d{15}$/.test(id) ? { kind: 'biller', id } : undefined;
 }
 
-function accountTag({ kind, id }: Payee, payRef: string) {
+function accountTag({ kind, id }: Payee, payRef = '') {
   if (kind === 'biller') return tag('30', encode([tag('00', BILL_APPLICATION), tag('01', id), tag('02', payRef)]));
   const proxy = { mobile: tag('01', `0066${id.slice(1)}`), national_id: tag('02', id), wallet: tag('03', id) }[kind];
   return tag('29', encode([tag('00', TRANSFER_APPLICATION), proxy]));
 }
 
 /** The EMVCo merchant-presented payload. A biller's bank sends `payRef` back; with a plain ID it may never return. */
-export function promptPayPayload(payee: Payee, amountSatang: number, payRef: string): string {
+export function promptPayPayload(payee: Payee, amountSatang: number, payRef?: string): string {
   const tags = [
     tag('00', '01'),
     tag('01', SINGLE_SALE),
@@ -47,6 +49,7 @@ export function promptPayPayload(payee: Payee, amountSatang: number, payRef: str
     tag('54', decimalBaht(amountSatang)),
     tag('58', 'TH'),
   ];
-  if (payee.kind !== 'biller') tags.push(tag('62', encode([tag('05', payRef)])));
+  if (payee.kind !== 'biller' && payRef) tags.push(tag('62', encode([tag('05', payRef)])));
+  if (payee.kind === 'biller' && payee.ref3) tags.push(tag('62', encode([tag('07', payee.ref3)])));
   return withCrcTag(encode(tags), '63');
 }

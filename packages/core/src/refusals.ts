@@ -1,6 +1,7 @@
 import { ORPCError } from '@orpc/client';
 import type { Language } from './enums';
 import { limits } from './limits';
+import { describeLineProblem, type LineProblem } from './sheet-problems';
 import { describeProblem, type Problem } from './validation/problems';
 
 const refusal = (status: number, en: string, th: string) => ({ status, en, th });
@@ -59,7 +60,7 @@ const refusals = {
   ALREADY_REVIEWED: refusal(409, 'You have already reviewed this order.', 'คุณรีวิวคำสั่งซื้อนี้แล้ว'),
   AMOUNT_MISMATCH: refusal(409, 'The transfer is not for the order’s exact total.', 'ยอดโอนไม่ตรงกับยอดของคำสั่งซื้อ'),
   REFERENCE_MISMATCH: refusal(409, 'The transfer is known to be meant for another order.', 'รายการโอนนี้เป็นของคำสั่งซื้ออื่น'),
-  TRANSFER_USED: refusal(409, 'This transfer has already paid an order.', 'รายการโอนนี้ถูกใช้ชำระคำสั่งซื้ออื่นแล้ว'),
+  TRANSFER_USED: refusal(409, 'This transfer has already been dealt with.', 'รายการโอนนี้ถูกดำเนินการไปแล้ว'),
   TRANSFER_CONFLICT: refusal(
     409,
     'A transfer with this bank reference is already recorded, with another amount.',
@@ -69,6 +70,58 @@ const refusals = {
     409,
     'The order is no longer awaiting payment. The transfer is flagged for return.',
     'คำสั่งซื้อนี้ไม่ได้รอชำระแล้ว รายการโอนถูกทำเครื่องหมายให้คืนเงิน',
+  ),
+  CHECKOUT_CLOSED: refusal(
+    409,
+    'Checkout is closed for now, because no staff are in to confirm payments.',
+    'ขณะนี้ปิดรับคำสั่งซื้อ เพราะอยู่นอกเวลาที่เจ้าหน้าที่ตรวจสอบยอดโอน',
+  ),
+  ORDER_IS_PAYABLE: refusal(
+    409,
+    'This transfer can pay that order. Match it instead.',
+    'รายการโอนนี้ชำระคำสั่งซื้อนั้นได้ กรุณาจับคู่แทน',
+  ),
+  POSSIBLE_DUPLICATE: refusal(
+    409,
+    'This may be the same deposit as another. Settle that first.',
+    'รายการนี้อาจซ้ำกับรายการอื่น กรุณาตรวจสอบก่อน',
+  ),
+  NOT_A_DUPLICATE: refusal(409, 'These two cannot be the same deposit.', 'สองรายการนี้ไม่ใช่ยอดโอนเดียวกัน'),
+  NO_KNOWN_PAYER: refusal(409, 'Link the transfer to its buyer’s order first.', 'กรุณาระบุคำสั่งซื้อของผู้โอนก่อน'),
+  NOT_ON_STATEMENT: refusal(409, 'Import a statement that shows this deposit first.', 'กรุณานำเข้ารายการเดินบัญชีที่มียอดนี้ก่อน'),
+  CONFIRMED_BY_BANK: refusal(
+    409,
+    'The bank’s own record confirms this, so it cannot be undone.',
+    'ข้อมูลจากธนาคารยืนยันรายการนี้แล้ว จึงยกเลิกไม่ได้',
+  ),
+  CANNOT_REORDER: refusal(
+    409,
+    'A new order needs a transfer made before the old one expired, and the same item still on sale at that total.',
+    'สร้างคำสั่งซื้อใหม่ได้เมื่อโอนก่อนหมดเวลา และสินค้าเดิมยังขายอยู่ในยอดเดิมเท่านั้น',
+  ),
+  NO_PAYOUT_METHOD: refusal(409, 'The recipient has not said where to send money yet.', 'ผู้รับยังไม่ได้ตั้งค่าบัญชีรับเงิน'),
+  PAYMENT_HELD: refusal(409, 'This payment is on hold.', 'รายการจ่ายนี้ยังอยู่ในช่วงพักเงิน'),
+  CLAIMED_BY_COLLEAGUE: refusal(
+    409,
+    'A colleague is paying this. Do not pay it.',
+    'เจ้าหน้าที่คนอื่นกำลังจ่ายรายการนี้ อย่าจ่ายซ้ำ',
+  ),
+  NOT_CLAIMED: refusal(409, 'Claim this payment first.', 'กรุณารับงานรายการนี้ก่อน'),
+  ALREADY_SENT: refusal(409, 'This payment has already been sent. Do not pay it again.', 'รายการนี้โอนแล้ว อย่าจ่ายซ้ำ'),
+  BOOKS_CHANGED: refusal(
+    409,
+    'The books have changed meanwhile. Check the figures again.',
+    'ตัวเลขในบัญชีเปลี่ยนไปแล้ว กรุณาตรวจสอบอีกครั้ง',
+  ),
+  SHEET_NOT_UTF8: refusal(
+    400,
+    'The file is not UTF-8 text. If Thai Excel saved it, read it as Thai (Windows): encoding=windows-874.',
+    'ไฟล์นี้ไม่ใช่ข้อความ UTF-8 หากบันทึกจาก Excel ภาษาไทย ให้เลือกอ่านแบบภาษาไทย (Windows)',
+  ),
+  SHEET_ROWS_UNREADABLE: refusal(
+    400,
+    'Some rows cannot be read, so nothing was imported.',
+    'มีบางแถวที่อ่านไม่ได้ จึงยังไม่ได้นำเข้ารายการใด',
   ),
   BODY_TOO_LARGE: refusal(413, 'The request is too large.', 'คำขอมีขนาดใหญ่เกินไป'),
   PHOTO_TOO_LARGE: refusal(
@@ -90,6 +143,8 @@ export interface RefusalDetails {
   problems?: Problem[];
   /** The current total, with `PRICE_CHANGED`. */
   totalSatang?: number;
+  /** The first of the rows that cannot be read, with `SHEET_ROWS_UNREADABLE`. */
+  lines?: LineProblem[];
 }
 
 export class Refusal extends ORPCError<RefusalCode, RefusalDetails> {
@@ -109,13 +164,14 @@ export const describeRefusal = (code: RefusalCode, language: Language): string =
 export function refusalBody({ code, data }: Refusal, language: Language) {
   const problems = data.problems?.map((problem) => ({ ...problem, message: describeProblem(problem, language) }));
   const named = problems?.map(({ field, message }) => (field ? `${field}: ${message}` : message)).join(' ');
-  return { code, message: named ?? describeRefusal(code, language), ...data, problems };
+  const lines = data.lines?.map((line) => describeLineProblem(line, language)) ?? [];
+  return { code, message: [named ?? describeRefusal(code, language), ...lines].join(' '), ...data, problems };
 }
 
 /** Undefined for a body that is not ours, such as a proxy's error page. */
 export function refusalFromBody(body: unknown): Refusal | undefined {
-  const { code, problems, totalSatang } = Object(body) as RefusalDetails & { code?: string };
+  const { code, problems, totalSatang, lines } = Object(body) as RefusalDetails & { code?: string };
   return code && Object.hasOwn(refusals, code)
-    ? new Refusal(code as RefusalCode, { problems, totalSatang })
+    ? new Refusal(code as RefusalCode, { problems, totalSatang, lines })
     : undefined;
 }

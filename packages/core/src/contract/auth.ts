@@ -9,10 +9,12 @@ const username = sizedText(limits.username, (typed) => typed.trim().toLowerCase(
 // Keyboards encode the same accented or Thai password differently.
 const unify = (typed: string) => typed.normalize('NFKC');
 
+export const currentPassword = sizedText({ ...limits.password, min: 1 }, unify).required();
+
 export const signUpRequest = object({ username, password: sizedText(limits.password, unify).required() });
 export const signInRequest = object({
   username,
-  password: sizedText({ ...limits.password, min: 1 }, unify).required(),
+  password: currentPassword,
 });
 export type Credentials = InferType<typeof signUpRequest>;
 

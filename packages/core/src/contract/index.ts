@@ -2,22 +2,28 @@ import type { ContractRouterClient } from '@orpc/contract';
 import { accountsContract } from './accounts';
 import { addressesContract } from './addresses';
 import type { authContract } from './auth';
+import { booksContract } from './books';
+import { disbursementsContract } from './disbursements';
 import { listingsContract } from './listings';
 import { notificationsContract } from './notifications';
 import { ordersContract } from './orders';
 import { overviewContract } from './overview';
 import { paymentsContract } from './payments';
+import { payoutsContract } from './payouts';
 import { reviewsContract } from './reviews';
 
 export * from './accounts';
 export * from './addresses';
 export * from './auth';
+export * from './books';
+export * from './disbursements';
 export * from './listings';
 export * from './media';
 export * from './notifications';
 export * from './orders';
 export * from './overview';
 export * from './payments';
+export * from './payouts';
 export * from './reviews';
 export { type ContractSchema, type Page, readRequest } from './route';
 
@@ -31,6 +37,9 @@ export const contract = {
   orders: ordersContract,
   reviews: reviewsContract,
   payments: paymentsContract,
+  payouts: payoutsContract,
+  disbursements: disbursementsContract,
+  books: booksContract,
   notifications: notificationsContract,
 };
 

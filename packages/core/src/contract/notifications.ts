@@ -4,7 +4,17 @@ import { moveNames } from '../orders/moves';
 import { id, paging } from '../validation/fields';
 import { done, is, pageOf, route } from './route';
 
-const notificationKinds = [...moveNames.map((move) => `order_${move}` as const), 'review_received' as const];
+const notificationKinds = [
+  ...moveNames.map((move) => `order_${move}` as const),
+  ...([
+    'review_received',
+    'transfer_flagged',
+    'payment_not_found',
+    'money_sent',
+    'money_failed',
+    'payout_method_changed',
+  ] as const),
+];
 export type NotificationKind = (typeof notificationKinds)[number];
 
 /** Holds a kind and parameters rather than words, so that it is shown in the reader's language. */
@@ -14,7 +24,8 @@ const notificationView = is.record({
   kind: is.oneOf(notificationKinds),
   targetType: is.oneOf(['order', 'post', 'user']),
   targetId: is.text,
-  params: is.record({ role: is.oneOf(parties), title: is.text, totalSatang: is.integer }),
+  /** Empty for one that is about no order. `totalSatang` is the amount in question. */
+  params: is.record({ role: is.oneOf(parties), title: is.text, totalSatang: is.integer }).partial(),
   read: is.flag,
   createdAt: is.integer,
 });

@@ -1,19 +1,12 @@
 import { type InferType, object } from 'yup';
-import {
-  categories,
-  conditions,
-  disbursementKinds,
-  disbursementStates,
-  orderStates,
-  parties,
-  payoutStates,
-} from '../enums';
+import { categories, conditions, orderStates, parties, payoutStates, transferFlags } from '../enums';
 import { limits } from '../limits';
 import { moveNames } from '../orders/moves';
 import { choice, code, id, line, paging, photoUrl, problem, satang } from '../validation/fields';
 import { personView } from './accounts';
 import { shipAddress } from './addresses';
 import { photoView } from './media';
+import { disbursementView } from './payouts';
 import { byId, is, pageOf, route } from './route';
 
 export const orderRequest = object({
@@ -82,9 +75,26 @@ export const orderView = orderCardView.shape({
   shippedAt: moment,
   completedAt: moment,
   payoutState: is.oneOf(payoutStates),
-  disbursement: is
-    .record({ kind: is.oneOf(disbursementKinds), state: is.oneOf(disbursementStates), amountSatang: is.integer })
+  /** The payout or refund, shown to its recipient and to staff. */
+  disbursement: disbursementView.nullable(),
+  /** The buyer's "I have paid", shown to the buyer and to staff. */
+  paymentClaim: is
+    .record({ createdAt: is.integer, slipUrl: is.text.nullable(), state: is.oneOf(['open', 'settled', 'not_found']) })
     .nullable(),
+  canClaimPayment: is.flag,
+  /** What became of transfers that were meant for this order and did not pay it. Hidden from the seller. */
+  strayTransfers: is.list(
+    is.record({
+      id: is.text,
+      amountSatang: is.integer,
+      receivedAt: is.integer,
+      flag: is.oneOf(transferFlags).nullable(),
+      /** Set once its return is owed. */
+      disbursement: disbursementView.nullable(),
+      /** Set if it paid another order of the same buyer instead. */
+      paidOrderId: is.text.nullable(),
+    }),
+  ),
   timeline: is.list(is.record({ move: is.oneOf(moveNames), state: is.oneOf(orderStates), createdAt: is.integer })),
   /** The moves open to the viewer at `serverTime`. */
   moves: is.list(is.oneOf(moveNames)),

@@ -7,6 +7,10 @@ const siteView = is.record({
   feeBasisPoints: is.integer,
   payeeId: is.text,
   payeeName: is.text.nullable(),
+  /** Without a feed, staff confirm each payment by hand. */
+  hasBankFeed: is.flag,
+  /** In minutes after midnight in Bangkok; null if checkout never closes. */
+  checkoutHours: is.record({ opensMinute: is.integer, closesMinute: is.integer }).nullable(),
 });
 export type Site = InferType<typeof siteView>;
 
@@ -14,8 +18,12 @@ const countsView = is.record({
   unreadNotifications: is.integer,
   ordersToPay: is.integer,
   ordersToShip: is.integer,
-  /** Zero for anyone but staff. */
+  /** Money is owed to the caller, or held for their sale, and they have not said where to send it. */
+  needsPayoutMethod: is.flag,
+  /** These three are zero for anyone but staff. */
   unmatchedTransfers: is.integer,
+  paymentClaims: is.integer,
+  disbursementsToPay: is.integer,
 });
 export type Counts = InferType<typeof countsView>;
 

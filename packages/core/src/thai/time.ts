@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../limits';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../limits';
 import { cleanDigits } from './text';
 
 // Thailand has no daylight saving, so a fixed offset is exact and needs no Intl, whose Thai dates vary by engine.
@@ -25,6 +25,21 @@ export function bangkokClock(timeMs: number): WallClock {
     minute: shifted.getUTCMinutes(),
     second: shifted.getUTCSeconds(),
   };
+}
+
+/** A number for the calendar day in Bangkok. */
+export const bangkokDay = (timeMs: number): number => Math.floor((timeMs + BANGKOK_OFFSET_MS) / DAY_MS);
+
+/** Minutes after midnight in Bangkok. Hours that close earlier than they open run through the night. */
+export interface OpeningHours {
+  opensMinute: number;
+  closesMinute: number;
+}
+
+export function isOpenAt({ opensMinute, closesMinute }: OpeningHours, timeMs: number): boolean {
+  const minute = ((timeMs + BANGKOK_OFFSET_MS) % DAY_MS) / MINUTE_MS;
+  const [hasOpened, hasNotClosed] = [minute >= opensMinute, minute < closesMinute];
+  return opensMinute < closesMinute ? hasOpened && hasNotClosed : hasOpened || hasNotClosed;
 }
 
 /** The instant of a Bangkok wall-clock time in either era, or undefined if the calendar has no such moment. */
