@@ -8,6 +8,8 @@ const refusal = (status: number, en: string, th: string) => ({ status, en, th })
 
 const photoMegabytes = limits.photoBytes / 1024 / 1024;
 const photoMegapixels = limits.photoPixels / 1_000_000;
+const sheetMegabytes = limits.sheetBytes / 1024 / 1024;
+const statementRows = String(limits.statementRows).replace(/\B(?=(\d{3})+$)/g, ',');
 
 /** Every way in which the API says no. Server replies and app screens take their words from here. */
 const refusals = {
@@ -122,6 +124,31 @@ const refusals = {
     400,
     'Some rows cannot be read, so nothing was imported.',
     'มีบางแถวที่อ่านไม่ได้ จึงยังไม่ได้นำเข้ารายการใด',
+  ),
+  NOT_A_STATEMENT: refusal(
+    400,
+    'No header row with a date and an amount column was found. Export the account’s statement from the bank as CSV or Excel (.xlsx).',
+    'ไม่พบแถวหัวตารางที่มีคอลัมน์วันที่และจำนวนเงิน กรุณาส่งออกรายการเดินบัญชีจากธนาคารเป็น CSV หรือ Excel (.xlsx)',
+  ),
+  STATEMENT_HAS_NO_TIMES: refusal(
+    400,
+    'This statement has no times, which are needed to tell new transfers from known ones. Export one that shows the time of each transaction.',
+    'รายการเดินบัญชีนี้ไม่มีเวลา ซึ่งต้องใช้แยกรายการโอนใหม่จากรายการที่มีอยู่แล้ว กรุณาส่งออกแบบที่แสดงเวลาของแต่ละรายการ',
+  ),
+  SHEET_TOO_LARGE: refusal(
+    413,
+    `A file can be at most ${sheetMegabytes} MB and ${statementRows} rows. Export a shorter period.`,
+    `ไฟล์ต้องมีขนาดไม่เกิน ${sheetMegabytes} MB และไม่เกิน ${statementRows} แถว กรุณาส่งออกช่วงเวลาที่สั้นลง`,
+  ),
+  WORKBOOK_TOO_LARGE: refusal(
+    413,
+    'This workbook is too large once unpacked, or has cells far outside its table. Export fewer rows, or save it as CSV.',
+    'ไฟล์ Excel นี้ใหญ่เกินไปเมื่อเปิดออก หรือมีเซลล์อยู่ไกลจากตารางมาก กรุณาส่งออกให้น้อยแถวลง หรือบันทึกเป็น CSV',
+  ),
+  NOT_A_SHEET: refusal(
+    415,
+    'This file is empty, damaged or of a kind that cannot be read, such as a PDF, a picture or an old .xls. Export it as CSV (UTF-8) or Excel (.xlsx), without a password.',
+    'ไฟล์นี้ว่างเปล่า เสียหาย หรือเป็นชนิดที่อ่านไม่ได้ เช่น PDF รูปภาพ หรือ .xls แบบเก่า กรุณาส่งออกเป็น CSV (UTF-8) หรือ Excel (.xlsx) โดยไม่ตั้งรหัสผ่าน',
   ),
   BODY_TOO_LARGE: refusal(413, 'The request is too large.', 'คำขอมีขนาดใหญ่เกินไป'),
   PHOTO_TOO_LARGE: refusal(

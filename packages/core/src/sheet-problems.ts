@@ -2,8 +2,57 @@ import type { Language } from './enums';
 
 /** What can be wrong with one row of a CSV file or a workbook. `{value}` stands for the cell as it was read. */
 const lineTexts = {
+  unclosed_quote: {
+    en: 'A quotation mark (") is not closed where its cell ends.',
+    th: 'เครื่องหมายคำพูด (") ไม่ได้ปิดที่ท้ายเซลล์',
+  },
+  shifted_cells: {
+    en: '“{value}” is outside the header’s columns. Put quotation marks around any cell that holds a comma.',
+    th: '“{value}” ไม่ตรงกับคอลัมน์ของหัวตาราง กรุณาใส่เครื่องหมายคำพูดครอบเซลล์ที่มีจุลภาค',
+  },
+  cut_short: {
+    en: 'The row stops early, at “{value}”. Export the file again.',
+    th: 'แถวนี้ขาดหายหลัง “{value}” กรุณาส่งออกไฟล์ใหม่',
+  },
+  repeated_column: {
+    en: '“{value}” means the same as another column. Remove one of them.',
+    th: '“{value}” มีความหมายซ้ำกับอีกคอลัมน์ กรุณาลบออกหนึ่งคอลัมน์',
+  },
+  above_header: {
+    en: 'The transaction of “{value}” is above the header row. Move the header to the top.',
+    th: 'รายการของ “{value}” อยู่เหนือหัวตาราง กรุณาย้ายหัวตารางไปไว้บนสุด',
+  },
+  no_date: { en: '“{value}” has no date.', th: '“{value}” ไม่มีวันที่' },
   bad_date: { en: '“{value}” is not a date in the form day/month/year.', th: '“{value}” ไม่ใช่วันที่ในรูปแบบ วัน/เดือน/ปี' },
+  distant_date: {
+    en: '“{value}” is more than a year ahead or ten years back.',
+    th: '“{value}” อยู่ในอนาคตเกินหนึ่งปี หรือย้อนหลังเกินสิบปี',
+  },
+  ambiguous_date: {
+    en: '“{value}” is in the future as day/month/year, so it may be month first. Export dates day first.',
+    th: '“{value}” เป็นวันในอนาคตเมื่ออ่านแบบ วัน/เดือน/ปี จึงอาจขึ้นต้นด้วยเดือน กรุณาส่งออกโดยให้วันขึ้นก่อน',
+  },
+  no_time: { en: 'The transaction of “{value}” has no time.', th: 'รายการของ “{value}” ไม่มีเวลา' },
+  bad_time: { en: '“{value}” is not a time such as 09:15.', th: '“{value}” ไม่ใช่เวลาในรูปแบบ 09:15' },
+  no_amount: { en: 'The transaction of “{value}” has no amount.', th: 'รายการของ “{value}” ไม่มีจำนวนเงิน' },
   bad_amount: { en: '“{value}” is not an amount.', th: '“{value}” ไม่ใช่จำนวนเงิน' },
+  ambiguous_amount: {
+    en: 'The point or comma in “{value}” could mark thousands or satang. Write every amount like 1,250.00.',
+    th: 'จุดหรือจุลภาคใน “{value}” อาจคั่นหลักพันหรือสตางค์ก็ได้ กรุณาเขียนทุกจำนวนในรูปแบบ 1,250.00',
+  },
+  huge_amount: { en: '“{value}” is too large for one transfer.', th: '“{value}” สูงเกินกว่าจะเป็นการโอนครั้งเดียว' },
+  both_directions: {
+    en: 'The row has both a deposit and a withdrawal: “{value}”.',
+    th: 'แถวนี้มีทั้งยอดฝากและยอดถอน: “{value}”',
+  },
+  wrong_sign: {
+    en: 'The sign of “{value}” disagrees with its column or type, so it may be a reversal.',
+    th: 'เครื่องหมายของ “{value}” ขัดกับคอลัมน์หรือประเภทรายการ จึงอาจเป็นการกลับรายการ',
+  },
+  ambiguous_direction: {
+    en: '“{value}” could be a deposit or a withdrawal. Export with separate columns for them, or with the opening balance.',
+    th: '“{value}” อาจเป็นยอดฝากหรือยอดถอนก็ได้ กรุณาส่งออกแบบแยกคอลัมน์ฝากและถอน หรือแบบมียอดยกมา',
+  },
 } satisfies Record<string, Record<Language, string>>;
 
 export interface LineProblem {
