@@ -15,4 +15,10 @@ export function useCounts() {
   return useQuery({ ...reads.counts(me?.role === 'admin'), enabled: me !== undefined }).data;
 }
 
+export function useStaffCounts() {
+  const { unmatchedTransfers = 0, paymentClaims = 0, disbursementsToPay: toPay = 0 } = useCounts() ?? {};
+  const payments = unmatchedTransfers + paymentClaims;
+  return { payments, toPay, total: payments + toPay };
+}
+
 export const useSite = () => useQuery(reads.site()).data;

@@ -2,10 +2,12 @@ import { createTanstackQueryUtils } from '@orpc/tanstack-query';
 import {
   HOUR_MS,
   type ListingStatus,
+  limits,
   MINUTE_MS,
   type Page,
   type Party,
   type SearchFilters,
+  type ToPayStage,
   type Topic,
 } from '@tackle/core';
 import { api } from '@/services';
@@ -13,6 +15,11 @@ import { api } from '@/services';
 const orpc = createTanstackQueryUtils(api);
 
 const live = (...topics: Topic[]) => ({ meta: { topics } });
+
+/** Staff move money by these, so a copy from an earlier visit is never shown while a fresh one loads. */
+const actedOn = { ...live('staff'), gcTime: 0 };
+
+const LONG_PAGES = { limit: limits.pageSize.max };
 
 const paged = <Input extends object>(input: Input) => ({
   input: (cursor: string | undefined) => ({ ...input, cursor }),
@@ -27,7 +34,7 @@ export const reads = {
     orpc.overview.counts.queryOptions({
       input: {},
       staleTime: MINUTE_MS,
-      ...live('orders', 'notifications', ...(isStaff ? ['staff' as const] : [])),
+      ...live('orders', 'money', 'notifications', ...(isStaff ? ['staff' as const] : [])),
     }),
   me: () => orpc.accounts.me.queryOptions({ input: {}, staleTime: MINUTE_MS, ...live('me') }),
   storefront: (id: string) => orpc.accounts.storefront.queryOptions({ input: { id }, ...live(`user:${id}`) }),
@@ -45,9 +52,23 @@ export const reads = {
     orpc.listings.mine.infiniteOptions({ ...paged({ status }), ...live(`user:${myId}`) }),
 
   orders: (role: Party) => orpc.orders.list.infiniteOptions({ ...paged({ role }), ...live('orders') }),
-  order: (id: string) => orpc.orders.get.queryOptions({ input: { id }, ...live('orders') }),
+  order: (id: string) => orpc.orders.get.queryOptions({ input: { id }, ...live('orders', 'money') }),
   notifications: () => orpc.notifications.list.infiniteOptions({ ...paged({}), ...live('notifications') }),
 
+  payoutSettings: () => orpc.payouts.settings.queryOptions({ input: {}, ...live('money', 'orders') }),
+  earnings: () => orpc.payouts.earnings.queryOptions({ input: {}, ...live('money', 'orders') }),
+  myDisbursements: () => orpc.payouts.mine.infiniteOptions({ ...paged({}), ...live('money', 'orders') }),
+
   unmatchedTransfers: () => orpc.payments.unmatched.infiniteOptions({ ...paged({}), ...live('staff') }),
-  candidates: (id: string) => orpc.payments.candidates.queryOptions({ input: { id }, ...live('staff') }),
+  candidates: (id: string) => orpc.payments.candidates.queryOptions({ input: { id }, ...actedOn }),
+  clearMatches: () => orpc.payments.clearMatches.queryOptions({ input: {}, ...actedOn }),
+  paymentClaims: () => orpc.payments.claims.infiniteOptions({ ...paged(LONG_PAGES), ...live('staff') }),
+  paymentAlerts: () => orpc.payments.alerts.queryOptions({ input: {}, ...live('staff') }),
+  toPay: (stage: ToPayStage) => orpc.disbursements.list.infiniteOptions({ ...paged({ stage }), ...actedOn }),
+  latestSent: () => orpc.disbursements.list.queryOptions({ input: { stage: 'sent', ...LONG_PAGES }, ...live('staff') }),
+  disbursement: (id: string) => orpc.disbursements.get.queryOptions({ input: { id }, ...actedOn }),
+  balances: () => orpc.books.balances.queryOptions({ input: {}, ...live('staff') }),
+  reconciliation: () => orpc.books.reconciliation.queryOptions({ input: {}, ...actedOn }),
+  ledger: (order?: string) => orpc.books.entries.infiniteOptions({ ...paged({ order }), ...live('staff') }),
+  auditLog: () => orpc.books.audit.infiniteOptions({ ...paged({}), ...live('staff') }),
 };

@@ -34,6 +34,9 @@ export function formatForTyping(timeMs: number, language: Language): string {
   return `${twoDigits(day)}/${twoDigits(month)}/${year} ${time}`;
 }
 
+export const formatTimeOfDay = (minutes: number): string =>
+  `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+
 export function formatCountdown(remainingMs: number): string {
   const seconds = Math.max(0, Math.ceil(remainingMs / 1000));
   return `${twoDigits(Math.floor(seconds / 60))}:${twoDigits(seconds % 60)}`;

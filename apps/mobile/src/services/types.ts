@@ -1,4 +1,4 @@
-import type { Api, MediaPurpose, Notification, Topic } from '@tackle/core';
+import type { Api, MediaPurpose, Notification, StatementQuery, StatementResult, Topic } from '@tackle/core';
 import type { ComponentType } from 'react';
 
 export interface AuthService {
@@ -27,6 +27,8 @@ export interface Notifier {
 export interface MediaStore {
   /** Answers with the URL to put in a record. */
   upload(localUri: string, purpose: MediaPurpose, onProgress: (fraction: number) => void): Promise<string>;
+  /** Sends a bank statement's file, to be previewed or imported. Importing one twice changes nothing. */
+  importStatement(localUri: string, query: StatementQuery): Promise<StatementResult>;
   /** Where an image component can load a stored URL from. */
   sourceOf(url: string): string;
 }

@@ -1,5 +1,5 @@
 import type { Href } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useText } from '@/i18n';
 import { CountBadge } from './badge';
@@ -35,6 +35,8 @@ export interface ButtonProps {
   onPress?(): unknown;
   busy?: boolean;
   disabled?: boolean;
+  /** Takes the keyboard's focus when it appears. */
+  autoFocus?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -59,13 +61,33 @@ function useGuardedPress(onPress?: () => unknown) {
   return { pending, press: onPress && press };
 }
 
-export function Button({ label, kind = 'outline', icon, href, onPress, busy, disabled, style }: ButtonProps) {
+export function useFocusOnArrival(wanted = false) {
+  const ref = useRef<View>(null);
+  useEffect(() => {
+    if (wanted) ref.current?.focus();
+  }, [wanted]);
+  return ref;
+}
+
+export function Button({
+  label,
+  kind = 'outline',
+  icon,
+  href,
+  onPress,
+  busy,
+  disabled,
+  autoFocus,
+  style,
+}: ButtonProps) {
+  const ref = useFocusOnArrival(autoFocus);
   const colors = useColors();
   const { pending, press } = useGuardedPress(onPress);
   const isBusy = busy || pending;
   const { ink, fill, border }: Look = kinds[disabled ? 'disabled' : kind];
   return (
     <Touch
+      ref={ref}
       href={href}
       {...(press && !isBusy && { onPress: press })}
       disabled={disabled}

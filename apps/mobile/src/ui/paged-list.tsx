@@ -1,32 +1,21 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { Page } from '@tackle/core';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type ReactElement, useMemo, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { useText } from '@/i18n';
-import type { ContentWidth } from './screen';
 import { CardsSkeleton, Failed } from './states';
-import { contentWidths, GUTTER, useColors } from './theme';
+import { GUTTER, useColors } from './theme';
+import { type ListLayout, VirtualList } from './virtual-list';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>, unknown>;
 
-export interface PagedListProps<Item> {
+export interface PagedListProps<Item> extends ListLayout<Item> {
   query: PagedQuery<Item>;
-  renderItem(item: Item): ReactNode;
+  /** Listed ahead of the query's own items. */
+  leading?: Item[];
   empty: ReactElement;
-  header?: ReactElement;
   skeleton?: ReactElement;
-  /** `fill` is for a list that shares the screen's width with something else. */
-  width?: ContentWidth | 'fill';
-  /** Names what is listed. The list goes back to its top when this changes. */
-  subject?: string;
-  columns?: number;
-  estimatedRowHeight?: number;
-  onScroll?(offset: number): void;
 }
-
-const GAP = 12;
 
 export const itemsOf = <Item,>(data: InfiniteData<Page<Item>> | undefined): Item[] =>
   data?.pages.flatMap((page) => page.items) ?? [];
@@ -34,25 +23,15 @@ export const itemsOf = <Item,>(data: InfiniteData<Page<Item>> | undefined): Item
 /** A virtualised list that loads further pages as they come near, with its loading, empty and failed states. */
 export function PagedList<Item extends { id: string }>({
   query,
-  renderItem,
+  leading,
   empty,
-  header,
   skeleton = <CardsSkeleton />,
-  width = 'narrow',
-  subject,
-  columns = 1,
-  estimatedRowHeight = 120,
-  onScroll,
+  ...layout
 }: PagedListProps<Item>) {
   const { t } = useText();
   const colors = useColors();
-  const { bottom } = useSafeAreaInsets();
-  const windowWidth = useWindowDimensions().width;
   const [pulled, setPulled] = useState(false);
-  const items = useMemo(() => itemsOf(query.data), [query.data]);
-  // Padding, not a narrower list, so that the whole window scrolls.
-  const margin = width === 'fill' ? 0 : Math.max(0, (windowWidth - contentWidths[width]) / 2);
-  const side = margin + GUTTER - GAP / 2;
+  const items = useMemo(() => (query.data ? [...(leading ?? []), ...itemsOf(query.data)] : []), [leading, query.data]);
 
   const whenEmpty = query.data ? empty : query.error ? <Failed error={query.error} retry={query.refetch} /> : skeleton;
   const footer = query.isFetchNextPageError ? (
@@ -62,35 +41,17 @@ export function PagedList<Item extends { id: string }>({
   ) : null;
 
   return (
-    <LegendList
-      key={`${subject} ${columns}`}
-      data={items}
-      extraData={renderItem}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <View style={{ padding: GAP / 2 }}>{renderItem(item)}</View>}
-      numColumns={columns}
-      estimatedItemSize={estimatedRowHeight}
-      recycleItems={false}
-      ListHeaderComponent={header && <View style={{ padding: GAP / 2 }}>{header}</View>}
-      ListEmptyComponent={<View style={{ padding: GAP / 2 }}>{whenEmpty}</View>}
-      ListFooterComponent={footer}
+    <VirtualList
+      {...layout}
+      items={items}
+      keyOf={(item) => item.id}
+      empty={whenEmpty}
+      footer={footer}
       onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
-      onEndReachedThreshold={1.5}
-      onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
       refreshing={pulled}
       onRefresh={() => {
         setPulled(true);
         void query.refetch().finally(() => setPulled(false));
-      }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      style={{ flex: 1 }}
-      contentContainerStyle={{
-        // The list's web build takes plain CSS, which has no `paddingHorizontal`.
-        paddingLeft: side,
-        paddingRight: side,
-        paddingTop: GAP / 2,
-        paddingBottom: bottom + GUTTER,
       }}
     />
   );

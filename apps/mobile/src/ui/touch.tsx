@@ -1,11 +1,13 @@
 import { type Href, Link, type LinkProps, usePathname } from 'expo-router';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { Ref } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { pressedBySpace } from '@/platform/space-key';
 import { isTab } from './navigation';
 
 export interface TouchProps extends Omit<PressableProps, 'style'> {
   /** Makes it a link, which on the web can be opened in a new tab. */
   href?: Href;
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
 }
 

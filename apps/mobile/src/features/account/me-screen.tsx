@@ -1,6 +1,7 @@
 import { languages, type Me } from '@tackle/core';
 import { Fragment } from 'react';
-import { useCounts } from '@/data/account';
+import { useStaffCounts } from '@/data/account';
+import { PAYOUT_SETTINGS, PayoutPrompt } from '@/features/money/payout-prompt';
 import { NotificationBell } from '@/features/notifications/bell';
 import { PersonSummary } from '@/features/storefront/person-summary';
 import { useText } from '@/i18n';
@@ -10,7 +11,7 @@ import { CountBadge } from '@/ui/badge';
 import { ChipGroup } from '@/ui/choices';
 import { ConfirmButton } from '@/ui/confirm-button';
 import { FieldFrame } from '@/ui/form/fields';
-import { ChevronRight, Landmark, LogOut, Pencil, Store, Tag } from '@/ui/icons';
+import { ChevronRight, HandCoins, Landmark, LogOut, Pencil, Store, Tag, Wallet } from '@/ui/icons';
 import { Card, Divider } from '@/ui/layout';
 import { Body, Screen } from '@/ui/screen';
 import { Icon, Text } from '@/ui/text';
@@ -19,16 +20,17 @@ import { WithAccount } from './with-account';
 
 function Menu({ me }: { me: Me }) {
   const { t } = useText();
-  const counts = useCounts();
   const staffLink = {
     href: '/staff/payments',
     icon: Landmark,
     label: t('staff.title'),
-    count: counts?.unmatchedTransfers,
+    count: useStaffCounts().total,
   };
   const links = [
     ...(me.role === 'admin' ? [staffLink] : []),
     { href: '/my-listings', icon: Tag, label: t('selling.myListings'), count: 0 },
+    { href: '/earnings', icon: HandCoins, label: t('money.earnings'), count: 0 },
+    { href: PAYOUT_SETTINGS, icon: Wallet, label: t('money.settings'), count: 0 },
     { href: `/users/${me.id}`, icon: Store, label: t('account.myStorefront'), count: 0 },
     { href: '/profile', icon: Pencil, label: t('account.editProfile'), count: 0 },
   ];
@@ -91,6 +93,7 @@ export function MeScreen() {
             <Card>
               <PersonSummary person={me} large />
             </Card>
+            <PayoutPrompt />
             <Menu me={me} />
             <Settings />
             <ConfirmButton icon={LogOut} label={t('account.signOut')} question={signOut} />

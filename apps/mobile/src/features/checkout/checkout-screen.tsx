@@ -31,6 +31,7 @@ import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
 import { AddressFields, addressValuesOf } from './address-fields';
+import { HoursNotice } from './hours-notice';
 
 function obstacleTo({ sellerId, status, openOrderId }: Listing, me: Me) {
   if (sellerId === me.id) return 'OWN_LISTING';
@@ -85,6 +86,7 @@ function Checkout({ listing, me }: { listing: Listing; me: Me }) {
         <Divider />
         <Amounts itemSatang={listing.priceSatang} shippingSatang={listing.shippingSatang} />
       </Card>
+      <HoursNotice />
       {totalSatang > limits.commonDailyTransferLimitSatang && (
         <Notice
           tone="warning"

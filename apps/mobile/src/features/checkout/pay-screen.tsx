@@ -1,27 +1,28 @@
 import { limits, MINUTE_MS, type Order, type Site } from '@tackle/core';
 import { useQuery } from '@tanstack/react-query';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { useRef } from 'react';
-import type { View } from 'react-native';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { change } from '@/data/query-client';
 import { reads } from '@/data/reads';
 import { useTicker } from '@/data/timing';
 import { WithAccount } from '@/features/account/with-account';
 import { CancelButton } from '@/features/orders/order-actions';
+import { ClaimPayment, isClaimOpen } from '@/features/orders/payment-claim';
+import { StrayTransfers } from '@/features/orders/stray-transfers';
 import { useOrder } from '@/features/orders/use-order';
 import { useText } from '@/i18n';
 import { formatCountdown } from '@/i18n/dates';
-import { savePicture } from '@/platform/save-picture';
 import { api } from '@/services';
 import { Button } from '@/ui/button';
-import { CircleCheck, CircleX, Clock, Download, FlaskConical } from '@/ui/icons';
+import { Clock, Download, FlaskConical } from '@/ui/icons';
 import { Card, Row, Split } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { useQrSaving } from '@/ui/qr-picture';
 import { Body, BottomBar, Screen } from '@/ui/screen';
-import { Empty, Loaded } from '@/ui/states';
+import { Loaded } from '@/ui/states';
 import { Icon, Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
-import { toast } from '@/ui/toast';
+import { Claimed, Outcome } from './pay-outcomes';
 import { QrCard } from './qr-card';
 
 const steps = ['save', 'scan', 'return'] as const;
@@ -44,19 +45,14 @@ function Countdown({ remainingMs }: { remainingMs: number }) {
 function Payment({ order, site, remainingMs }: { order: Order; site: Site; remainingMs: number }) {
   const { t, date } = useText();
   const isWide = useIsWide();
-  const card = useRef<View>(null);
-
-  async function saveQr() {
-    const outcome = card.current && (await savePicture(card.current, `promptpay-${order.payRef}`).catch(() => null));
-    if (outcome !== 'shared')
-      toast(outcome ? { message: t('checkout.qrSaved') } : { message: t('checkout.qrNotSaved'), failed: true });
-  }
+  const { picture, saveQr } = useQrSaving(`promptpay-${order.payRef}`);
   const save = <Button kind="main" icon={Download} label={t('checkout.saveQr')} onPress={saveQr} />;
 
   const main = (
     <>
+      <StrayTransfers order={order} />
       <Countdown remainingMs={remainingMs} />
-      <QrCard ref={card} order={order} site={site} />
+      <QrCard ref={picture} order={order} site={site} />
     </>
   );
   const aside = (
@@ -81,7 +77,10 @@ function Payment({ order, site, remainingMs }: { order: Order; site: Site; remai
         ))}
         {isWide && save}
       </Card>
-      <Notice text={t('checkout.afterPaying', { date: date(order.serverTime + limits.confirmWithinMs) })} />
+      <ClaimPayment order={order} />
+      <Notice
+        text={`${t(site.hasBankFeed ? 'checkout.confirmedByBank' : 'checkout.confirmedByStaff')} ${t('checkout.afterPaying', { date: date(order.serverTime + limits.confirmWithinMs) })}`}
+      />
       <CancelButton order={order} />
     </>
   );
@@ -95,37 +94,10 @@ function Payment({ order, site, remainingMs }: { order: Order; site: Site; remai
   );
 }
 
-function Outcome({ order }: { order: Order }) {
-  const { t, dateTime } = useText();
-  const viewOrder = () => router.dismissTo(`/orders/${order.id}`);
-  if (order.shipBy !== null) {
-    return (
-      <Empty
-        icon={CircleCheck}
-        tone="success"
-        title={t('orders.state.paid')}
-        text={t('checkout.paidText', { time: dateTime(order.shipBy) })}
-      >
-        <Button kind="main" label={t('orders.view')} onPress={viewOrder} />
-      </Empty>
-    );
-  }
-  const withdrawn = order.timeline.some(({ move }) => move === 'cancel_unpaid');
-  return (
-    <Empty
-      icon={CircleX}
-      tone="neutral"
-      title={withdrawn ? t('orders.event.cancel_unpaid') : t('checkout.expired')}
-      text={t('orders.next.cancelled.buyer')}
-    >
-      <Button label={t('checkout.backToListing')} onPress={() => router.dismissTo(`/listings/${order.listingId}`)} />
-    </Empty>
-  );
-}
-
 function PayOrder({ id }: { id: string }) {
   const query = useOrder(id);
   const site = useQuery(reads.site());
+  const [wantsQr, setWantsQr] = useState(false);
   const sinceReadMs = useTicker(1000) - query.dataUpdatedAt;
   return (
     <Loaded query={query}>
@@ -135,6 +107,7 @@ function PayOrder({ id }: { id: string }) {
         if (order.viewerRole !== 'buyer' || (order.paidAt !== null && order.state !== 'paid'))
           return <Redirect href={`/orders/${id}`} />;
         if (order.state !== 'awaiting_payment' || remainingMs <= 0) return <Outcome order={order} />;
+        if (isClaimOpen(order) && !wantsQr) return <Claimed order={order} onShowQr={() => setWantsQr(true)} />;
         return (
           <Loaded query={site}>{(data) => <Payment order={order} site={data} remainingMs={remainingMs} />}</Loaded>
         );

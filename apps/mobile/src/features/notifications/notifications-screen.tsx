@@ -1,4 +1,4 @@
-import type { Notification } from '@tackle/core';
+import type { Notification, NotificationKind } from '@tackle/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { useCounts } from '@/data/account';
@@ -8,7 +8,7 @@ import { WithAccount } from '@/features/account/with-account';
 import { useText } from '@/i18n';
 import { api } from '@/services';
 import { Button } from '@/ui/button';
-import { Bell, Check, Package, Star, Store } from '@/ui/icons';
+import { Bell, Check, HandCoins, type IconType, Package, Star, Store, Wallet } from '@/ui/icons';
 import { Column, useCardStyle } from '@/ui/layout';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
@@ -16,21 +16,35 @@ import { Empty } from '@/ui/states';
 import { Icon, Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { Touch } from '@/ui/touch';
-import { hrefOf, useHeadline } from './wording';
+import { markRead } from './reading';
+import { hrefOf, opensPayoutSettings, useHeadline } from './wording';
+
+const kindIcons: Partial<Record<NotificationKind, IconType>> = {
+  review_received: Star,
+  money_sent: HandCoins,
+  money_failed: Wallet,
+  payout_method_changed: Wallet,
+};
 
 function NotificationRow({ notification }: { notification: Notification }) {
   const { t, dateTime } = useText();
   const { primary } = useColors();
   const { kind, params, read, createdAt } = notification;
-  const icon = kind === 'review_received' ? Star : params.role === 'seller' ? Store : Package;
+  const icon = kindIcons[kind] ?? (params.role === 'seller' ? Store : Package);
   return (
-    <Touch href={hrefOf(notification)} style={[useCardStyle(), { flexDirection: 'row', gap: 12, padding: 12 }]}>
+    <Touch
+      href={hrefOf(notification)}
+      onPress={() => opensPayoutSettings(notification) && markRead(notification.targetId)}
+      style={[useCardStyle(), { flexDirection: 'row', gap: 12, padding: 12 }]}
+    >
       <Icon icon={icon} color={read ? 'muted' : 'primary'} size={22} />
       <Column gap={0} grow>
         <Text variant={read ? 'body' : 'strong'}>{useHeadline()(notification)}</Text>
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {params.title}
-        </Text>
+        {params.title ? (
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {params.title}
+          </Text>
+        ) : null}
         <Text variant="caption" color="muted">
           {dateTime(createdAt)}
         </Text>

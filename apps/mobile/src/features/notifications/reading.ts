@@ -3,12 +3,15 @@ import { useEffect } from 'react';
 import { useCounts } from '@/data/account';
 import { api } from '@/services';
 
+/** If this fails they simply stay unread. */
+export const markRead = (targetId: string): void =>
+  void api.notifications.markRead({ targetId }).catch(() => undefined);
+
 /** Notifications about what is on screen count as read. */
 export function useReadWhileShown(targetId: string): void {
   const unread = useCounts()?.unreadNotifications ?? 0;
   const isFocused = useIsFocused();
   useEffect(() => {
-    // If this fails they simply stay unread.
-    if (isFocused && unread > 0) api.notifications.markRead({ targetId }).catch(() => undefined);
+    if (isFocused && unread > 0) markRead(targetId);
   }, [targetId, isFocused, unread]);
 }

@@ -16,6 +16,7 @@ import { CancelButton } from './order-actions';
 import { ReviewCard } from './review-card';
 import { ShipForm } from './ship-form';
 import { StatusCard } from './status-card';
+import { StrayTransfers } from './stray-transfers';
 import { Timeline } from './timeline';
 import { useOrder } from './use-order';
 
@@ -50,6 +51,7 @@ function OrderDetail({ order }: { order: Order }) {
   const main = (
     <>
       <StatusCard order={order} />
+      <StrayTransfers order={order} />
       <ReviewCard order={order} />
       {toShip && <AddressCard order={order} />}
       {toShip && <ShipForm order={order} />}

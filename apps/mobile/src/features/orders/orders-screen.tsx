@@ -6,6 +6,7 @@ import { useCounts } from '@/data/account';
 import { reads } from '@/data/reads';
 import { WithAccount } from '@/features/account/with-account';
 import { ItemRow } from '@/features/listing/item-row';
+import { PayoutPrompt } from '@/features/money/payout-prompt';
 import { NotificationBell } from '@/features/notifications/bell';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/button';
@@ -66,6 +67,7 @@ function Orders() {
       <PagedList
         query={useInfiniteQuery(reads.orders(role))}
         subject={role}
+        header={counts?.needsPayoutMethod ? <PayoutPrompt /> : undefined}
         renderItem={(order) => <OrderRow order={order} role={role} />}
         empty={
           <Empty icon={Package} title={t(`orders.none.${role}`)} text={t(`orders.noneText.${role}`)}>

@@ -1,14 +1,16 @@
 import { DAY_MS, formatExactBaht, limits, type Order, type Party } from '@tackle/core';
-import type { ReactNode } from 'react';
+import { PAYOUT_SETTINGS, PayoutPrompt } from '@/features/money/payout-prompt';
+import { ProgressBadge, progressOf, useMoneyText } from '@/features/money/wording';
 import { RelistButton } from '@/features/selling/listing-actions';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/button';
-import { Clock, type IconType, QrCode, ShieldCheck } from '@/ui/icons';
+import { BookOpen, Clock, type IconType, QrCode, ShieldCheck } from '@/ui/icons';
 import { Card, Column, Row } from '@/ui/layout';
 import { Heading, Icon, Text } from '@/ui/text';
 import { ConfirmReceivedButton } from './order-actions';
+import { ClaimPayment, isClaimOpen } from './payment-claim';
 
-function Answer({ icon, question, children }: { icon: IconType; question: string; children: ReactNode }) {
+function Answer({ icon, question, lines }: { icon: IconType; question: string; lines: string[] }) {
   return (
     <Row top gap={12}>
       <Icon icon={icon} color="primary" />
@@ -16,15 +18,18 @@ function Answer({ icon, question, children }: { icon: IconType; question: string
         <Text variant="label" color="muted">
           {question}
         </Text>
-        <Text>{children}</Text>
+        {lines.map((line) => (
+          <Text key={line}>{line}</Text>
+        ))}
       </Column>
     </Row>
   );
 }
 
-function Answers({ order, role }: { order: Order; role: Party }) {
+function useAnswers(order: Order, role: Party): { money: string[]; next: string } {
   const { t, dateTime } = useText();
-  const { state } = order;
+  const { progressText } = useMoneyText();
+  const { state, disbursement } = order;
   const deadline = order.autoCompleteAt ?? order.shipBy ?? order.expiresAt;
   const facts = {
     total: formatExactBaht(order.totalSatang),
@@ -32,16 +37,61 @@ function Answers({ order, role }: { order: Order; role: Party }) {
     time: dateTime(deadline),
     days: limits.confirmWithinMs / DAY_MS,
   };
+  if (isClaimOpen(order))
+    return { money: [t('claim.looking', facts)], next: t(state === 'cancelled' ? 'claim.nextLate' : 'claim.next') };
+  if (state === 'cancelled' && order.strayTransfers.length > 0)
+    return { money: [t('claim.arrived')], next: t('claim.nextStray') };
+
+  const progress = disbursement ? [progressText(disbursement)] : [];
+  if (disbursement?.state === 'sent')
+    return { money: [t(`orders.moneySent.${role}`, facts), ...progress], next: t('orders.nothingDue') };
+
   const stage = state === 'paid' && deadline <= order.serverTime ? 'overdue' : state;
   const money = state === 'paid' || state === 'shipped' || state === 'disputed' ? 'held' : state;
+  return {
+    money: [t(`orders.money.${money}.${role}`, facts), ...progress],
+    next: t(`orders.next.${stage}.${role}`, facts),
+  };
+}
+
+function PartyView({ order, role }: { order: Order; role: Party }) {
+  const { t } = useText();
+  const { money, next } = useAnswers(order, role);
+  const { state, disbursement, strayTransfers } = order;
+  const owed = [disbursement, ...strayTransfers.map((transfer) => transfer.disbursement)].flatMap((payment) =>
+    payment ? progressOf(payment) : [],
+  );
+  const awaitsPayout = role === 'seller' && (state === 'paid' || state === 'shipped');
   return (
     <>
-      <Answer icon={ShieldCheck} question={t('orders.whereIsMoney')}>
-        {t(`orders.money.${money}.${role}`, facts)}
-      </Answer>
-      <Answer icon={Clock} question={t('orders.whatNext')}>
-        {t(`orders.next.${stage}.${role}`, facts)}
-      </Answer>
+      <Answer icon={ShieldCheck} question={t('orders.whereIsMoney')} lines={money} />
+      <Answer icon={Clock} question={t('orders.whatNext')} lines={[next]} />
+      {(awaitsPayout || owed.includes('needsMethod')) && <PayoutPrompt />}
+      {owed.includes('failed') && <Button kind="solid" label={t('money.check')} href={PAYOUT_SETTINGS} />}
+      {role === 'buyer' && state === 'awaiting_payment' && !isClaimOpen(order) && (
+        <Button kind="main" icon={QrCode} label={t('orders.showQr')} href={`/orders/${order.id}/pay`} />
+      )}
+      {role === 'buyer' && <ClaimPayment order={order} />}
+    </>
+  );
+}
+
+function StaffView({ order: { disbursement, payRef } }: { order: Order }) {
+  const { t } = useText();
+  return (
+    <>
+      {disbursement && (
+        <>
+          <Row wrap>
+            <Text
+              grow
+            >{`${t(`money.kind.${disbursement.kind}`)} · ${formatExactBaht(disbursement.amountSatang)}`}</Text>
+            <ProgressBadge disbursement={disbursement} />
+          </Row>
+          <Button label={t('staff.openPayment')} href={`/staff/to-pay?item=${disbursement.id}`} />
+        </>
+      )}
+      <Button icon={BookOpen} label={t('books.orderEntries')} href={`/staff/books?view=ledger&order=${payRef}`} />
     </>
   );
 }
@@ -55,10 +105,7 @@ export function StatusCard({ order }: { order: Order }) {
       <Heading variant="title" aria-live="polite">
         {t(`orders.state.${state}`)}
       </Heading>
-      {viewerRole !== 'staff' && <Answers order={order} role={viewerRole} />}
-      {viewerRole === 'buyer' && state === 'awaiting_payment' && (
-        <Button kind="main" icon={QrCode} label={t('orders.showQr')} href={`/orders/${order.id}/pay`} />
-      )}
+      {viewerRole === 'staff' ? <StaffView order={order} /> : <PartyView order={order} role={viewerRole} />}
       <ConfirmReceivedButton order={order} />
       {order.canRelist && <RelistButton listingId={order.listingId} kind="main" />}
     </Card>

@@ -40,6 +40,7 @@ function NoResults({ narrowed }: { narrowed: boolean }) {
 }
 
 function Market({ filters }: { filters: SearchFilters }) {
+  const { t } = useText();
   const { brand } = useColors();
   const isWide = useIsWide();
   const searched = JSON.stringify(filters);
@@ -50,7 +51,12 @@ function Market({ filters }: { filters: SearchFilters }) {
     <>
       <Row gap={4} style={isWide ? [centeredColumn('wide'), styles.wideBar] : [styles.bar, { backgroundColor: brand }]}>
         <Column grow>
-          <SearchBox searched={filters.q ?? ''} onSearch={(q) => changeFilters({ q: q.trim() })} />
+          <SearchBox
+            label={t('search.label')}
+            placeholder={t('search.placeholder')}
+            searched={filters.q ?? ''}
+            onSearch={(q) => changeFilters({ q: q.trim() })}
+          />
         </Column>
         {!isWide && <NotificationBell />}
       </Row>

@@ -8,8 +8,15 @@ import { Icon } from '@/ui/text';
 
 const PAUSE_MS = 300;
 
+interface SearchBoxProps {
+  label: string;
+  placeholder: string;
+  searched: string;
+  onSearch(text: string): void;
+}
+
 /** Searches when typing pauses. `searched` is what the results are for, which a link or "clear" can also change. */
-export function SearchBox({ searched, onSearch }: { searched: string; onSearch(text: string): void }) {
+export function SearchBox({ label, placeholder, searched, onSearch }: SearchBoxProps) {
   const { t } = useText();
   const [typed, setTyped] = useState(searched);
   const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -35,8 +42,8 @@ export function SearchBox({ searched, onSearch }: { searched: string; onSearch(t
   return (
     <Input
       role="searchbox"
-      aria-label={t('search.label')}
-      placeholder={t('search.placeholder')}
+      aria-label={label}
+      placeholder={placeholder}
       value={typed}
       maxLength={limits.searchText.max}
       onChangeText={type}

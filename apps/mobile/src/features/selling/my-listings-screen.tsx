@@ -6,11 +6,12 @@ import { reads } from '@/data/reads';
 import { WithAccount } from '@/features/account/with-account';
 import { ItemRow } from '@/features/listing/item-row';
 import { StatusBadge } from '@/features/listing/status-badge';
+import { PayoutHint } from '@/features/money/payout-prompt';
 import { useText } from '@/i18n';
 import { Button, IconButton } from '@/ui/button';
 import { ChipGroup } from '@/ui/choices';
 import { Pencil, Plus, Tag } from '@/ui/icons';
-import { Card, Row } from '@/ui/layout';
+import { Card, Column, Row } from '@/ui/layout';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
@@ -59,15 +60,18 @@ function MyListings({ myId }: { myId: string }) {
       estimatedRowHeight={150}
       renderItem={(listing) => <MyListing listing={listing} />}
       header={
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-          <ChipGroup
-            wrap={false}
-            label={t('selling.statusFilter')}
-            options={options}
-            value={status}
-            onChange={setStatus}
-          />
-        </ScrollView>
+        <Column gap={4}>
+          <PayoutHint />
+          <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+            <ChipGroup
+              wrap={false}
+              label={t('selling.statusFilter')}
+              options={options}
+              value={status}
+              onChange={setStatus}
+            />
+          </ScrollView>
+        </Column>
       }
       empty={
         <Empty icon={Tag} title={t('selling.none')} text={t('selling.noneText')}>

@@ -1,4 +1,4 @@
-import { useCounts } from '@/data/account';
+import { useCounts, useStaffCounts } from '@/data/account';
 import { useText } from '@/i18n';
 import { CirclePlus, House, Package, UserRound } from '@/ui/icons';
 
@@ -11,6 +11,6 @@ export function useDestinations() {
     { href: '/', icon: House, label: t('nav.home'), count: 0 },
     { href: '/sell', icon: CirclePlus, label: t('nav.sell'), count: 0 },
     { href: '/orders', icon: Package, label: t('nav.orders'), count: ordersWaiting },
-    { href: '/me', icon: UserRound, label: t('nav.me'), count: counts?.unmatchedTransfers ?? 0 },
+    { href: '/me', icon: UserRound, label: t('nav.me'), count: useStaffCounts().total },
   ];
 }

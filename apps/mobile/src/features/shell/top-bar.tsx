@@ -17,10 +17,11 @@ export function TopBar({ me }: { me?: Me }) {
   const { t } = useText();
   const colors = useColors();
   const path = usePathname();
+  const isCurrent = (href: string) => path === href || [path, href].every((part) => part.startsWith('/staff/'));
   const links = useDestinations().flatMap((tab) =>
     tab.href === '/me' && me?.role === 'admin'
       ? [
-          { href: '/staff/payments', icon: Landmark, label: t('staff.payments'), count: tab.count },
+          { href: '/staff/payments', icon: Landmark, label: t('staff.title'), count: tab.count },
           { ...tab, count: 0 },
         ]
       : tab,
@@ -39,8 +40,8 @@ export function TopBar({ me }: { me?: Me }) {
         <Touch
           key={href}
           href={href}
-          aria-current={path === href ? 'page' : undefined}
-          style={[styles.link, path === href && { backgroundColor: colors.brandRaised }]}
+          aria-current={isCurrent(href) ? 'page' : undefined}
+          style={[styles.link, isCurrent(href) && { backgroundColor: colors.brandRaised }]}
         >
           <Icon icon={icon} color="onBrand" />
           <Text variant="strong" color="onBrand">

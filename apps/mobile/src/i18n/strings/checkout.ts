@@ -33,9 +33,25 @@ export const checkout = {
     scan: { en: 'In your bank app, tap Scan and choose the picture.', th: 'เปิดแอปธนาคาร กดสแกน แล้วเลือกรูป QR' },
     return: { en: 'Check the amount, pay, and come back here.', th: 'ตรวจยอด กดโอน แล้วกลับมาที่หน้านี้' },
   },
+  byStaff: {
+    en: 'Our staff confirm each payment, so it can take a little while to show.',
+    th: 'เจ้าหน้าที่เป็นผู้ตรวจสอบยอดโอน จึงอาจใช้เวลาสักครู่',
+  },
+  hours: {
+    en: 'Checkout is open from {{opens}} to {{closes}}, Bangkok time.',
+    th: 'เปิดรับคำสั่งซื้อเวลา {{opens}}–{{closes}} น.',
+  },
+  confirmedByStaff: {
+    en: 'Our staff confirm each payment, and this screen then updates by itself.',
+    th: 'เจ้าหน้าที่จะตรวจสอบยอดโอน แล้วหน้านี้จะอัปเดตเอง',
+  },
+  confirmedByBank: {
+    en: 'This screen updates by itself when the bank reports your payment.',
+    th: 'หน้านี้จะอัปเดตเองเมื่อธนาคารแจ้งยอดโอนของคุณ',
+  },
   afterPaying: {
-    en: 'Our staff confirm each payment, and this screen then updates by itself. The date on which silence counts as confirming receipt is set when the seller ships: {{date}} at the earliest.',
-    th: 'เจ้าหน้าที่จะตรวจสอบยอดโอน แล้วหน้านี้จะอัปเดตเอง วันที่ระบบยืนยันรับสินค้าให้อัตโนมัติจะกำหนดเมื่อผู้ขายจัดส่ง เร็วที่สุดคือ {{date}}',
+    en: 'The date on which silence counts as confirming receipt is set when the seller ships: {{date}} at the earliest.',
+    th: 'วันที่ระบบยืนยันรับสินค้าให้อัตโนมัติจะกำหนดเมื่อผู้ขายจัดส่ง เร็วที่สุดคือ {{date}}',
   },
   simulateHint: {
     en: 'This marketplace is in test mode, so no bank is needed.',

@@ -62,4 +62,18 @@ export const notifications = {
     seller: { en: 'The dispute was decided for the buyer.', th: 'ข้อพิพาทตัดสินให้คืนเงินแก่ผู้ซื้อ' },
   },
   review_received: { en: 'You have a new review.', th: 'คุณได้รับรีวิวใหม่' },
+  transfer_flagged: {
+    en: 'Your transfer of {{total}} arrived but could not pay its order. See what happens to it.',
+    th: 'ได้รับยอดโอน {{total}} แล้ว แต่ใช้ชำระคำสั่งซื้อไม่ได้ แตะเพื่อดูขั้นต่อไป',
+  },
+  payment_not_found: { en: 'We could not find your payment of {{total}}.', th: 'เราไม่พบยอดโอน {{total}} ของคุณ' },
+  money_sent: { en: 'We sent you {{total}}.', th: 'เราโอนเงิน {{total}} ให้คุณแล้ว' },
+  money_failed: {
+    en: 'We could not send you {{total}}. Check your payout settings.',
+    th: 'โอนเงิน {{total}} ให้คุณไม่สำเร็จ กรุณาตรวจสอบบัญชีรับเงิน',
+  },
+  payout_method_changed: {
+    en: 'Your payout method was changed. If that was not you, check it now.',
+    th: 'บัญชีรับเงินของคุณถูกเปลี่ยน หากไม่ใช่คุณ กรุณาตรวจสอบทันที',
+  },
 } as const;

@@ -64,6 +64,11 @@ export const orders = {
       seller: { en: 'No payment was confirmed for this order.', th: 'ไม่มียอดชำระที่ยืนยันสำหรับคำสั่งซื้อนี้' },
     },
   },
+  moneySent: {
+    buyer: { en: 'Your full refund of {{total}} has been sent.', th: 'โอนเงินคืนเต็มจำนวน {{total}} ให้คุณแล้ว' },
+    seller: { en: 'Your payout of {{payout}} has been sent.', th: 'โอนยอด {{payout}} ให้คุณแล้ว' },
+  },
+  nothingDue: { en: 'Nothing more is due.', th: 'เรียบร้อยแล้ว ไม่ต้องทำอะไรเพิ่ม' },
   whatNext: { en: 'What happens next', th: 'ขั้นต่อไป' },
   next: {
     awaiting_payment: {

@@ -6,12 +6,15 @@ import { session } from './session';
 
 const RETRY_DELAYS_MS = [500, 1000, 2000];
 
-async function uploadOnce(uri: string, purpose: MediaPurpose, onProgress: (fraction: number) => void): Promise<string> {
-  const url = `${serverUrl}${API_PREFIX}/media?purpose=${purpose}`;
+async function post<Reply>(uri: string, path: string, onProgress = (_fraction: number) => {}): Promise<Reply> {
+  const url = serverUrl + API_PREFIX + path;
   const { status, body } = await session.authorized((headers) => sendFile({ uri, url, headers, onProgress }));
   if (status !== 200) throw refusalFromBody(JSON.parse(body));
-  return (JSON.parse(body) as Photo).url;
+  return JSON.parse(body);
 }
+
+const uploadOnce = async (uri: string, purpose: MediaPurpose, onProgress: (fraction: number) => void) =>
+  (await post<Photo>(uri, `/media?purpose=${purpose}`, onProgress)).url;
 
 export const media: MediaStore = {
   async upload(uri, purpose, onProgress) {
@@ -25,6 +28,9 @@ export const media: MediaStore = {
     }
     return uploadOnce(uri, purpose, onProgress);
   },
+
+  importStatement: (uri, { dryRun = false, encoding = 'utf-8' }) =>
+    post(uri, `/admin/statements?dryRun=${dryRun}&encoding=${encoding}`),
 
   sourceOf: (url) => (url.startsWith('/') ? serverUrl + url : url),
 };

@@ -1,11 +1,11 @@
 import { isRefusal, limits, signInRequest, signUpRequest } from '@tackle/core';
 import { useState } from 'react';
 import { useText } from '@/i18n';
-import { Button, IconButton } from '@/ui/button';
+import { Button } from '@/ui/button';
 import { Segmented } from '@/ui/choices';
 import { FormError, TextField } from '@/ui/form/fields';
+import { PasswordField } from '@/ui/form/password-field';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
-import { Eye, EyeOff } from '@/ui/icons';
 import { Sheet } from '@/ui/sheet';
 import { session } from './session';
 
@@ -14,7 +14,6 @@ const intents = ['signIn', 'signUp'] as const;
 export function SignInSheet({ onCancel }: { onCancel(): void }) {
   const { t } = useText();
   const [intent, setIntent] = useState<(typeof intents)[number]>('signIn');
-  const [passwordShown, setPasswordShown] = useState(false);
   const isNew = intent === 'signUp';
   const form = useSchemaForm({
     schema: isNew ? signUpRequest : signInRequest,
@@ -47,22 +46,13 @@ export function SignInSheet({ onCancel }: { onCancel(): void }) {
         autoCorrect={false}
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <TextField
+      <PasswordField
         form={form}
         name="password"
         label={t('account.password')}
         hint={isNew ? t('account.passwordHint', { min: limits.password.min }) : undefined}
         autoComplete={isNew ? 'new-password' : 'current-password'}
-        autoCapitalize="none"
-        secureTextEntry={!passwordShown}
         onSubmitEditing={submit}
-        trailing={
-          <IconButton
-            icon={passwordShown ? EyeOff : Eye}
-            label={t(passwordShown ? 'account.hidePassword' : 'account.showPassword')}
-            onPress={() => setPasswordShown(!passwordShown)}
-          />
-        }
       />
       <FormError form={form} />
       <Button kind="main" label={t(`account.submit.${intent}`)} onPress={submit} busy={form.formState.isSubmitting} />

@@ -9,7 +9,13 @@ import { BahtField, FormError, TextField } from '@/ui/form/fields';
 import { typedSatang } from '@/ui/form/use-schema-form';
 import { Sheet } from '@/ui/sheet';
 
-export function TransferSheet({ onRecorded, onClose }: { onRecorded(transfer: Transfer): void; onClose(): void }) {
+export function TransferSheet({
+  onRecorded,
+  onClose,
+}: {
+  onRecorded(transfer: Transfer & { wasKnown: boolean }): void;
+  onClose(): void;
+}) {
   const { t, language } = useText();
   const form = useDraftForm('transfer', {
     schema: transferRequest,
@@ -36,16 +42,28 @@ export function TransferSheet({ onRecorded, onClose }: { onRecorded(transfer: Tr
   const footer = (
     <>
       <FormError form={form} />
-      <Button kind="main" label={t('staff.record')} onPress={record} busy={form.formState.isSubmitting} />
+      <Button kind="main" label={t('transfers.record')} onPress={record} busy={form.formState.isSubmitting} />
     </>
   );
   return (
-    <Sheet title={t('staff.enter')} onClose={onClose} footer={footer}>
-      <BahtField form={form} name="amountSatang" label={t('staff.amount')} hint={t('staff.amountHint')} autoFocus />
-      <TextField form={form} name="receivedAt" label={t('staff.receivedAt')} hint={t('staff.receivedAtHint')} />
-      <TextField form={form} name="rawRef" label={t('staff.rawRef')} {...code} />
-      <TextField form={form} name="payRef" label={t('staff.payRefField')} hint={t('staff.payRefHint')} {...code} />
-      <TextField form={form} name="senderRef" label={t('staff.senderField')} onSubmitEditing={record} />
+    <Sheet title={t('transfers.enter')} onClose={onClose} footer={footer}>
+      <BahtField
+        form={form}
+        name="amountSatang"
+        label={t('transfers.amount')}
+        hint={t('transfers.amountHint')}
+        autoFocus
+      />
+      <TextField form={form} name="receivedAt" label={t('transfers.receivedAt')} hint={t('transfers.receivedAtHint')} />
+      <TextField form={form} name="rawRef" label={t('transfers.rawRef')} {...code} />
+      <TextField
+        form={form}
+        name="payRef"
+        label={t('transfers.payRefField')}
+        hint={t('transfers.payRefHint')}
+        {...code}
+      />
+      <TextField form={form} name="senderRef" label={t('transfers.senderField')} onSubmitEditing={record} />
     </Sheet>
   );
 }

@@ -1,0 +1,1 @@
+export { PayoutSettingsScreen as default } from '@/features/money/payout-settings-screen';

@@ -1,0 +1,148 @@
+import { formatExactBaht } from '@tackle/core';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
+import { View } from 'react-native';
+import { change } from '@/data/query-client';
+import { useText } from '@/i18n';
+import { Button, useFocusOnArrival } from '@/ui/button';
+import { ChevronLeft, ChevronRight } from '@/ui/icons';
+import { Row, useCardStyle } from '@/ui/layout';
+import { PagedList } from '@/ui/paged-list';
+import { Body, BottomBar } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { useColors, useIsWide } from '@/ui/theme';
+import { toast } from '@/ui/toast';
+import { Touch } from '@/ui/touch';
+import type { QueueState } from './use-queue';
+
+export const QUEUE_WIDTH = 420;
+
+const OpenQueue = createContext<Omit<QueueState<unknown>, 'query' | 'leading'> | undefined>(undefined);
+
+/** For the rows and the detail of a `Queue`. */
+export function useOpenQueue() {
+  const queue = use(OpenQueue);
+  const isWide = useIsWide();
+  if (!queue) throw new Error('This part belongs inside a Queue');
+  return {
+    ...queue,
+    /** The open item's main control takes the focus, so that Enter alone works through a queue. */
+    takesFocus: isWide && queue.byHand,
+    /** Awaits the change that deals with the open item, says so, and opens the next. */
+    async finish(request: Promise<unknown>, message: string) {
+      await change(request);
+      toast({ message });
+      queue.moveOn();
+    },
+  };
+}
+
+interface QueueRowProps {
+  id: string;
+  amountSatang: number;
+  badge?: ReactNode;
+  summary: (string | null)[];
+  footnote: string;
+  children?: ReactNode;
+}
+
+export function QueueRow({ id, amountSatang, badge, summary, footnote, children }: QueueRowProps) {
+  const { primary, infoTint } = useColors();
+  const { chosenId, choose } = useOpenQueue();
+  const selected = id === chosenId;
+  return (
+    <Touch
+      onPress={() => choose(id)}
+      aria-current={selected}
+      style={[useCardStyle(), { padding: 12 }, selected && { borderColor: primary, backgroundColor: infoTint }]}
+    >
+      <Row wrap style={{ justifyContent: 'space-between' }}>
+        <Text variant="heading">{formatExactBaht(amountSatang)}</Text>
+        {badge}
+      </Row>
+      <Text variant="caption" numberOfLines={1}>
+        {summary.filter(Boolean).join(' · ')}
+      </Text>
+      <Text variant="caption" color="muted">
+        {footnote}
+      </Text>
+      {children}
+    </Touch>
+  );
+}
+
+/** The open item. Its main `action` is always in the same place, whatever the length of the rest. */
+export function Detail({ action, children }: { action?: ReactNode; children: ReactNode }) {
+  return (
+    <>
+      <Body>{children}</Body>
+      {action ? <BottomBar>{action}</BottomBar> : null}
+    </>
+  );
+}
+
+function Pane({ backLabel, children }: { backLabel: string; children: ReactNode }) {
+  const { t } = useText();
+  const isWide = useIsWide();
+  const { hasOthers, takesFocus, choose, moveOn } = useOpenQueue();
+  return (
+    <View ref={useFocusOnArrival(takesFocus)} tabIndex={-1} style={{ flex: 1, outlineWidth: 0, outlineStyle: 'solid' }}>
+      {!isWide && (
+        <Row style={{ justifyContent: 'space-between', marginBottom: -12, zIndex: 1 }}>
+          <Button
+            kind="quiet"
+            icon={ChevronLeft}
+            label={backLabel}
+            onPress={() => choose()}
+            style={{ flexShrink: 1 }}
+          />
+          {hasOthers && <Button kind="quiet" icon={ChevronRight} label={t('staff.next')} onPress={moveOn} />}
+        </Row>
+      )}
+      {children}
+    </View>
+  );
+}
+
+interface QueueProps<Item> {
+  state: QueueState<Item>;
+  header: ReactElement;
+  empty: ReactElement;
+  backLabel: string;
+  renderRow(item: Item): ReactNode;
+  renderDetail(id: string): ReactNode;
+}
+
+/** A list beside its open item on a wide screen, and one or the other on a phone. */
+export function Queue<Item extends { id: string }>({
+  state,
+  backLabel,
+  renderRow,
+  renderDetail,
+  ...list
+}: QueueProps<Item>) {
+  const isWide = useIsWide();
+  const { query, leading, chosenId } = state;
+  return (
+    <OpenQueue value={state}>
+      <View style={{ flex: 1, flexDirection: 'row' }}>
+        {(isWide || !chosenId) && (
+          <View style={isWide ? { width: QUEUE_WIDTH } : { flex: 1 }}>
+            <PagedList
+              {...list}
+              query={query}
+              leading={leading}
+              renderItem={renderRow}
+              width="fill"
+              estimatedRowHeight={104}
+            />
+          </View>
+        )}
+        {chosenId && (
+          <Pane key={chosenId} backLabel={backLabel}>
+            {renderDetail(chosenId)}
+          </Pane>
+        )}
+      </View>
+    </OpenQueue>
+  );
+}

@@ -1,0 +1,78 @@
+import { type ToPay, type ToPayStage, toPayStages } from '@tackle/core';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { reads } from '@/data/reads';
+import { ProgressBadge } from '@/features/money/wording';
+import { useText } from '@/i18n';
+import { saveCsv } from '@/platform/save-csv';
+import { api } from '@/services';
+import { Badge } from '@/ui/badge';
+import { IconButton } from '@/ui/button';
+import { ChipGroup } from '@/ui/choices';
+import { Download, HandCoins } from '@/ui/icons';
+import { Column, Row } from '@/ui/layout';
+import { Empty } from '@/ui/states';
+import { Queue, QueueRow } from '../queue';
+import { useQueue } from '../use-queue';
+import { useView } from '../use-view';
+import { PaymentDetail } from './payment-detail';
+
+const NONE_LEADING: ToPay[] = [];
+
+function ToPayRow({ payment }: { payment: ToPay }) {
+  const { t, dateTime } = useText();
+  const { id, kind, amountSatang, recipient, hold, warnings, sentAt, createdAt } = payment;
+  return (
+    <QueueRow
+      id={id}
+      amountSatang={amountSatang}
+      badge={<ProgressBadge disbursement={payment} />}
+      summary={[t(`money.kind.${kind}`), recipient.displayName, payment.title]}
+      footnote={hold ? t('toPay.heldUntil', { time: dateTime(hold.until) }) : dateTime(sentAt ?? createdAt)}
+    >
+      {warnings.length > 0 && (
+        <Row wrap gap={4} style={{ marginTop: 4 }}>
+          {warnings.map((warning) => (
+            <Badge key={warning} tone="danger" label={t(`toPay.warning.${warning}`)} />
+          ))}
+        </Row>
+      )}
+    </QueueRow>
+  );
+}
+
+function Stage({ stage }: { stage: ToPayStage }) {
+  const { t } = useText();
+  const view = useView(toPayStages);
+  const header = (
+    <Row>
+      <Column grow>
+        <ChipGroup
+          {...view}
+          label={t('toPay.stageLabel')}
+          options={toPayStages.map((value) => ({ value, label: t(`toPay.stage.${value}`) }))}
+        />
+      </Column>
+      <IconButton
+        icon={Download}
+        color="primary"
+        label={t('toPay.export')}
+        onPress={async () => saveCsv(await api.disbursements.exportCsv({ stage }))}
+      />
+    </Row>
+  );
+  return (
+    <Queue
+      state={useQueue(useInfiniteQuery(reads.toPay(stage)), NONE_LEADING)}
+      header={header}
+      backLabel={t('toPay.backToQueue')}
+      renderRow={(payment) => <ToPayRow payment={payment} />}
+      renderDetail={(id) => <PaymentDetail id={id} />}
+      empty={<Empty icon={HandCoins} title={t(`toPay.none.${stage}`)} text={t(`toPay.noneText.${stage}`)} />}
+    />
+  );
+}
+
+export function ToPayTab() {
+  const stage = useView(toPayStages).value;
+  return <Stage key={stage} stage={stage} />;
+}
