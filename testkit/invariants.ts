@@ -62,7 +62,7 @@ function expectOneWayInAndOut({ orders, transfers, disbursements }: Rows) {
 /** What holds after any history. Call it while no request is under way. */
 export async function expectInvariants(market: Market): Promise<void> {
   const rows = await readRows(market);
-  expectBooksToMatch(await (await market.staff()).api.payments.books({}), rows);
+  expectBooksToMatch(await (await market.staff()).api.books.balances({}), rows);
   expectReservedOnlyWhileOpen(rows);
   expectOneWayInAndOut(rows);
 }

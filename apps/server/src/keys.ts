@@ -9,6 +9,7 @@ export interface Keys {
   accessToken: Uint8Array;
   refreshToken: Uint8Array;
   photoUrl: Uint8Array;
+  vault: Uint8Array;
 }
 
 const derive = (secret: string, job: string) => new Uint8Array(hkdfSync('sha256', secret, '', job, 32));
@@ -35,5 +36,6 @@ export async function loadKeys(db: Db, { secretKey, dataDir }: Settings): Promis
     accessToken: derive(secret, 'access token'),
     refreshToken: derive(secret, 'refresh token'),
     photoUrl: derive(secret, 'photo url'),
+    vault: derive(secret, 'vault'),
   };
 }

@@ -11,6 +11,7 @@ import { Hub } from './live/hub';
 import { createPhotoStore } from './photos/store';
 import { OperatorError, type Settings } from './settings';
 import { startSweeper, sweepAll } from './sweeper';
+import { createVault } from './vault';
 
 /** What tests and the demo replace. No setting reaches these. */
 export interface ServerOptions {
@@ -53,6 +54,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
       ...database,
       settings: settings.market,
       photos,
+      vault: createVault(keys.vault),
       now,
       randomBytes,
       reportError,
@@ -60,7 +62,10 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     };
     const sessions = createSessions(backend, keys, (sessionId) => hub.endSession(sessionId));
 
-    const app = await buildApp({ backend, sessions, photos, hub, passwordCost }, log);
+    const app = await buildApp(
+      { backend, sessions, photos, hub, passwordCost, bankFeedToken: settings.bankFeedToken },
+      log,
+    );
     const url = await app.listen({ host: settings.host, port: settings.port }).catch((error: Error) => {
       throw new OperatorError(`HOST and PORT cannot be used: ${error.message}`);
     });

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import type { MarketSettings } from '@tackle/backend';
-import { parseBillerId, parsePromptPayId, TEST_PAYEE } from '@tackle/core';
+import { type OpeningHours, parseBillerId, parsePromptPayId, TEST_PAYEE } from '@tackle/core';
 
 /** A fault that the operator can mend. It is shown as one line, with no stack. */
 export class OperatorError extends Error {}
@@ -12,6 +12,7 @@ export interface Settings {
   databaseUrl?: string;
   publicUrl?: string;
   secretKey?: string;
+  bankFeedToken?: string;
   market: MarketSettings;
 }
 
@@ -33,6 +34,15 @@ function parseOrigin(text: string): string | undefined {
   return url && /^https?:$/.test(url.protocol) && url.href === `${url.origin}/` ? url.origin : undefined;
 }
 
+function parseHours(text: string): OpeningHours | undefined {
+  const minutes = /^(\d{1,2})[:.]([0-5]\d)\s*[-–]\s*(\d{1,2})[:.]([0-5]\d)$/.exec(text)?.slice(1).map(Number) ?? [];
+  const minuteAt = (index: number) => (minutes[index] ?? Number.NaN) * 60 + (minutes[index + 1] ?? 0);
+  const [opensMinute, closesMinute] = [minuteAt(0), minuteAt(2)];
+  return opensMinute < 24 * 60 && closesMinute <= 24 * 60 && opensMinute !== closesMinute
+    ? { opensMinute, closesMinute }
+    : undefined;
+}
+
 export function readSettings(environment: Environment): Settings {
   // The value is left out of the message, since some are secrets.
   function read<Value>(name: string, parse: (text: string) => Value | undefined, expected: string): Value | undefined {
@@ -50,7 +60,14 @@ export function readSettings(environment: Environment): Settings {
   );
   const billerId = read('PROMPTPAY_BILLER_ID', parseBillerId, 'the 15-digit biller ID that the bank issued');
   if (plainId && billerId) throw new OperatorError('Set PROMPTPAY_ID or PROMPTPAY_BILLER_ID, not both.');
-  const payee = plainId ?? billerId;
+  const ref3 = read('PROMPTPAY_REF3', matching(/^[A-Z0-9]{1,20}$/), 'up to 20 capital letters and digits');
+  if (ref3 && !billerId) throw new OperatorError('PROMPTPAY_REF3 needs PROMPTPAY_BILLER_ID.');
+  const payee = plainId ?? (billerId && { ...billerId, ref3 });
+  const bankFeedToken = read(
+    'BANK_FEED_TOKEN',
+    matching(/^[!-~]{8,}$/),
+    'at least 8 characters with no spaces, such as the output of `openssl rand -hex 24`',
+  );
 
   return {
     host: read('HOST', matching(/^[\w.:-]+$/), 'a host name or an IP address') ?? '127.0.0.1',
@@ -63,7 +80,10 @@ export function readSettings(environment: Environment): Settings {
       (text) => (text.length >= SHORTEST_KEY ? text : undefined),
       `at least ${SHORTEST_KEY} random characters`,
     ),
+    bankFeedToken,
     market: {
+      hasBankFeed: bankFeedToken !== undefined,
+      checkoutHours: read('CHECKOUT_HOURS', parseHours, 'a span of Bangkok time, such as 08:00-22:00') ?? null,
       mode: payee ? 'live' : 'test',
       payee: payee ?? TEST_PAYEE,
       payeeName: read('PAYEE_NAME', matching(/^.{1,80}$/), 'at most 80 characters') ?? null,

@@ -8,7 +8,7 @@ test('฿19.90 at a 3% fee leaves 59 satang in fees and 1931 for the seller', as
   const { order } = await saleAt(market, 'completed', { fields: { priceSatang: 1990, shippingSatang: 0 } });
 
   expect(order).toMatchObject({ feeSatang: 59, disbursement: { kind: 'payout', amountSatang: 1931 } });
-  expect(await (await market.staff()).api.payments.books({})).toEqual({
+  expect(await (await market.staff()).api.books.balances({})).toEqual({
     bankSatang: 1990,
     unmatchedSatang: 0,
     escrowSatang: 0,
@@ -23,7 +23,7 @@ test('a 100% fee still completes, and takes nothing from a refund', async ({ ope
   await saleAt(market, 'completed', { fields: { shippingSatang: 0 } });
   await saleAt(market, 'refunded');
 
-  const books = await (await market.staff()).api.payments.books({});
+  const books = await (await market.staff()).api.books.balances({});
 
   expect(books).toMatchObject({ feesSatang: 120_000, payoutsOwedSatang: 0, refundsOwedSatang: 125_000 });
 });
@@ -34,7 +34,7 @@ test('two ฿250 deposits in one minute are both kept', async ({ openMarket }) =
   const { payments, overview } = (await market.staff()).api;
 
   expect((await payments.unmatched({})).items).toEqual(deposits);
-  expect(await payments.books({})).toMatchObject({ bankSatang: 50_000, unmatchedSatang: 50_000 });
+  expect(await books.balances({})).toMatchObject({ bankSatang: 50_000, unmatchedSatang: 50_000 });
   expect(await overview.counts({})).toMatchObject({ unmatchedTransfers: 2 });
 });
 

@@ -41,7 +41,7 @@ test('serve runs until it is told to stop, and admin grant works meanwhile', asy
   expect(url, serving.printed.stderr).toMatch(/^http:\/\/127\.0\.0\.1:\d+$/);
   expect((await fetch(`${url}/healthz`)).status).toBe(200);
   const { api } = await connect({ url, now: Date.now }, 'signUp', { username: 'owner', password: PASSWORD });
-  expect(await outcomeOf(api.payments.books({}))).toBe('FORBIDDEN');
+  expect(await outcomeOf(api.books.balances({}))).toBe('FORBIDDEN');
 
   const [granted, unknown] = await Promise.all(
     ['Owner', 'nobody'].map((username) => tackle(storage, 'admin', 'grant', username).ended),
@@ -49,7 +49,7 @@ test('serve runs until it is told to stop, and admin grant works meanwhile', asy
 
   expect(granted).toEqual({ exitCode: 0, stdout: 'Owner is now an admin.\n', stderr: '' });
   expect(unknown).toMatchObject({ exitCode: 1, stderr: expect.stringMatching(/^No account is named "nobody".*\n$/) });
-  expect(await outcomeOf(api.payments.books({}))).toBe('ok');
+  expect(await outcomeOf(api.books.balances({}))).toBe('ok');
 
   serving.child.kill('SIGTERM');
   expect(await serving.ended).toMatchObject({ exitCode: 0, stderr: '' });

@@ -18,7 +18,7 @@ test('TX88213 posted twice while staff match it is one event and one move', asyn
   ]);
 
   expect(replies.map((reply) => reply.id)).toEqual([first.id, first.id, first.id]);
-  expect(await payments.books({})).toMatchObject({ bankSatang: 125_000, escrowSatang: 125_000, unmatchedSatang: 0 });
+  expect(await books.balances({})).toMatchObject({ bankSatang: 125_000, escrowSatang: 125_000, unmatchedSatang: 0 });
   for (const { api } of [buyer, seller]) {
     expect((await api.notifications.list({})).items.map(({ kind }) => kind)).toEqual(['order_pay', 'order_place']);
   }
@@ -102,7 +102,7 @@ test('payments are closed to all but staff', async ({ market }) => {
       payments.unmatched({}),
       payments.candidates({ id }),
       payments.match({ id, orderId }),
-      payments.books({}),
+      books.balances({}),
     ];
     expect(await Promise.all(calls.map(outcomeOf))).toEqual(calls.map(() => refusal));
   }

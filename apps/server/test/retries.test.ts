@@ -32,7 +32,7 @@ test('every step of a sale can be repeated and happens once', async ({ openMarke
   expect((await buyer.api.notifications.list({})).items).toHaveLength(4);
   expect((await seller.api.notifications.list({})).items).toHaveLength(5);
   expect(await seller.api.accounts.me({})).toMatchObject({ ratingSum: 4, ratingCount: 1 });
-  expect(await payments.books({})).toMatchObject({ bankSatang: 125_000, payoutsOwedSatang: 125_000, escrowSatang: 0 });
+  expect(await books.balances({})).toMatchObject({ bankSatang: 125_000, payoutsOwedSatang: 125_000, escrowSatang: 0 });
 });
 
 test('cancelling, simulating, refunding, relisting and deleting can be repeated', async ({ openMarket }) => {
@@ -48,7 +48,7 @@ test('cancelling, simulating, refunding, relisting and deleting can be repeated'
   await repeated(() => seller.api.listings.remove({ id: listing.id }));
 
   expect((await market.guest.listings.brands({})).items).toEqual([]);
-  const books = await (await market.staff()).api.payments.books({});
+  const books = await (await market.staff()).api.books.balances({});
   expect(books).toMatchObject({ bankSatang: 125_000, refundsOwedSatang: 125_000, escrowSatang: 0 });
 });
 

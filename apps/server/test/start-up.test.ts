@@ -20,7 +20,7 @@ test('test mode names an ID that cannot be paid, and simulates through real matc
 
   expect(await outcomeOf(seller.api.payments.simulate({ id }))).toBe('FORBIDDEN');
   expect(await buyer.api.payments.simulate({ id })).toMatchObject({ state: 'paid' });
-  expect(await (await market.staff()).api.payments.books({})).toMatchObject({ escrowSatang: 125_000 });
+  expect(await (await market.staff()).api.books.balances({})).toMatchObject({ escrowSatang: 125_000 });
 });
 
 test('live mode names the receiving ID and has no simulation', async ({ openMarket }) => {

@@ -12,6 +12,10 @@ export interface CallContext {
   backend: Backend;
   /** The caller's auth subject, or null for a guest. Refuses a token that is not valid. */
   authenticate(): Promise<string | null>;
+  /** Whether this is the signed-in caller's password. */
+  isPassword(password: string): Promise<boolean>;
+  /** Whether the caller holds the bank feed's secret. */
+  isBankFeed(): boolean;
 }
 
 export const isProfileComplete = (user: {
@@ -21,7 +25,10 @@ export const isProfileComplete = (user: {
 }) => user.displayName !== '' && user.phone !== null && user.termsAcceptedAt !== null;
 
 /** The role comes from the database on every call, so a change takes effect at once. */
-export async function viewerOf({ backend, authenticate }: CallContext): Promise<Viewer | null> {
+export async function viewerOf({
+  backend,
+  authenticate,
+}: Pick<CallContext, 'backend' | 'authenticate'>): Promise<Viewer | null> {
   const subject = await authenticate();
   if (subject === null) return null;
   const user = await backend.db
@@ -38,7 +45,13 @@ export async function requireViewer(context: CallContext): Promise<Viewer> {
   return viewer;
 }
 
-/** Each route is implemented on one of these four, which says who may call it. */
+export async function requireStaff(context: CallContext): Promise<Viewer> {
+  const viewer = await requireViewer(context);
+  if (viewer.role !== 'admin') throw new Refusal('FORBIDDEN');
+  return viewer;
+}
+
+/** Each route is implemented on one of these, which says who may call it. */
 export const anyone = implement(contract).$context<CallContext>();
 
 export const signedIn = anyone.use(async ({ context, next }) =>
@@ -50,8 +63,13 @@ export const trader = signedIn.use(({ context, next }) => {
   return next();
 });
 
-export const staff = signedIn.use(({ context, next }) => {
-  if (context.viewer.role !== 'admin') throw new Refusal('FORBIDDEN');
+export const staff = anyone.use(async ({ context, next }) =>
+  next({ context: { viewer: await requireStaff(context) } }),
+);
+
+export const bankFeed = anyone.use(({ context, next }) => {
+  if (!context.backend.settings.hasBankFeed) throw new Refusal('NOT_FOUND');
+  if (!context.isBankFeed()) throw new Refusal('UNAUTHORIZED');
   return next();
 });
 

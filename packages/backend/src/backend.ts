@@ -1,5 +1,6 @@
-import type { Mode, Notification, Payee, PrivateTopic, PublicTopic } from '@tackle/core';
+import type { Mode, Notification, OpeningHours, Payee, PrivateTopic, PublicTopic } from '@tackle/core';
 import type { Kysely } from 'kysely';
+import type { Vault } from './database/json';
 import type { Tables } from './database/tables';
 import type { SearchIndex } from './search';
 
@@ -11,6 +12,8 @@ export interface MarketSettings {
   /** The account name that bank apps show for the payee. */
   payeeName: string | null;
   feeBasisPoints: number;
+  hasBankFeed: boolean;
+  checkoutHours: OpeningHours | null;
 }
 
 export type PhotoSize = 'thumb' | 'medium' | 'large';
@@ -32,6 +35,7 @@ export interface Backend {
   settings: MarketSettings;
   search: SearchIndex;
   photos: PhotoFiles;
+  vault: Vault;
   now(): number;
   randomBytes(count: number): Uint8Array;
   publish(signals: Signal[]): void;
@@ -64,3 +68,6 @@ export async function transact<Result>(backend: Backend, work: (tx: Tx) => Promi
     }
   }
 }
+
+/** SQLite answers without ever leaving the event loop, so long work calls this between its batches. */
+export const letOthersRun = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));

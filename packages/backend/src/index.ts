@@ -1,11 +1,15 @@
-export { type CallContext, requireViewer, type Viewer, viewerOf } from './access';
+export { type CallContext, requireStaff, requireViewer, type Viewer, viewerOf } from './access';
 export { createUser, grantAdmin } from './accounts';
 export * from './backend';
+export { importStatement, previewStatement } from './books';
+export type { Vault } from './database/json';
 export { rememberOnce } from './database/meta';
-export { type Engine, type Migration, migrate } from './database/migrate';
+export { type Migration, migrate } from './database/migrate';
+export type { Engine } from './database/migrations/columns';
 export type { StoredPhoto, Tables } from './database/tables';
 export { newId } from './ids';
 export { addPhoto } from './media';
+export { reportTransfer } from './payments';
 export { router } from './router';
 export { postgresSearchIndex, type SearchIndex, sqliteSearchIndex } from './search';
 export { sweep } from './sweep';

@@ -1,6 +1,8 @@
 import { anyone } from './access';
 import { accountsRoutes } from './accounts';
 import { addressesRoutes } from './addresses';
+import { booksRoutes } from './books';
+import { disbursementsRoutes, payoutsRoutes } from './disbursements';
 import { listingsRoutes } from './listings';
 import { notificationsRoutes } from './notifications';
 import { ordersRoutes } from './orders';
@@ -16,5 +18,8 @@ export const router = anyone.router({
   orders: ordersRoutes,
   reviews: reviewsRoutes,
   payments: paymentsRoutes,
+  payouts: payoutsRoutes,
+  disbursements: disbursementsRoutes,
+  books: booksRoutes,
   notifications: notificationsRoutes,
 });

@@ -17,7 +17,7 @@ type AuthTables = {
 export const authDb = (db: Db) => db.withTables<AuthTables>();
 
 export const authMigrations: Record<string, Migration> = {
-  '0002-auth': () => [
+  '0003-auth': () => [
     `create table credentials (subject text primary key, username text not null unique, "passwordHash" text not null)`,
     `create table sessions (
       id text primary key,

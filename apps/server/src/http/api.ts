@@ -3,6 +3,7 @@ import { type CallContext, router } from '@tackle/backend';
 import { API_PREFIX, Refusal, refusalBody } from '@tackle/core';
 import type { FastifyInstance } from 'fastify';
 import { authRoutes } from '../auth/routes';
+import { scbRoute } from '../feeds/scb';
 import { callContextOf, type Host } from '../host';
 import { languageOf } from './refusals';
 
@@ -37,6 +38,8 @@ export async function apiRoutes(app: FastifyInstance, { host }: { host: Host }):
   app.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, text, done) =>
     text === '' ? done(null, {}) : parseJson(request, text, done),
   );
+
+  scbRoute(app, host);
 
   let openApiDocument: Promise<object> | undefined;
   app.get(`${API_PREFIX}/openapi.json`, () => {

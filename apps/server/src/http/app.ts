@@ -5,6 +5,7 @@ import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Host } from '../host';
 import { liveRoute } from '../live/socket';
 import { photoRoutes } from '../photos/routes';
+import { statementRoute } from '../statements/routes';
 import { apiRoutes } from './api';
 import { dropConnectionsOnClose } from './closing';
 import { refuseErrors } from './refusals';
@@ -30,6 +31,7 @@ export async function buildApp(host: Host, log: FastifyBaseLogger): Promise<Fast
   app.get('/healthz', async () => ({ ok: true }));
   await app.register(liveRoute, { host });
   await app.register(photoRoutes, { host });
+  await statementRoute(app, host);
   await app.register(apiRoutes, { host });
   await webAppRoutes(app);
   return app;

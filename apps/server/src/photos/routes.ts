@@ -1,8 +1,8 @@
 import { addPhoto, newId, requireViewer } from '@tackle/backend';
-import { API_PREFIX, isPublicPurpose, limits, Refusal, readRequest, uploadQuery } from '@tackle/core';
+import { isPublicPurpose, limits, Refusal, readRequest, uploadQuery } from '@tackle/core';
 import type { FastifyInstance, FastifyReply } from 'fastify';
-import { callContextOf, type Host } from '../host';
-import { refuseErrors } from '../http/refusals';
+import type { Host } from '../host';
+import { uploadRoute } from '../http/file-uploads';
 
 interface FileRequest {
   Params: { fileName: string };
@@ -11,32 +11,23 @@ interface FileRequest {
 
 export async function photoRoutes(app: FastifyInstance, { host }: { host: Host }): Promise<void> {
   const { backend, photos } = host;
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
-  app.setErrorHandler(refuseErrors('PHOTO_TOO_LARGE'));
-  app.decorateRequest('uploaderId', '');
-
-  app.post<{ Body?: Buffer }>(
-    `${API_PREFIX}/media`,
-    {
-      bodyLimit: limits.photoBytes,
-      // Before the body is read, so that a guest cannot make the server buffer one.
-      async onRequest(request) {
-        request.setDecorator('uploaderId', (await requireViewer(callContextOf(host, request))).id);
-      },
-    },
-    async (request) => {
-      const { purpose } = readRequest(uploadQuery, { ...Object(request.query) });
+  await uploadRoute(app, host, {
+    path: '/media',
+    mostBytes: limits.photoBytes,
+    tooLarge: 'PHOTO_TOO_LARGE',
+    admit: requireViewer,
+    async receive({ bytes, query, userId }) {
+      const { purpose } = readRequest(uploadQuery, query);
       // Loaded on first use, which keeps sharp out of start-up.
       const { encodePhoto } = await import('./encode');
-      const { files, ...photo } = await encodePhoto(request.body ?? Buffer.alloc(0));
+      const { files, ...photo } = await encodePhoto(bytes);
       const id = newId(backend);
       // The row comes first: if saving fails, the sweep finds the row and removes any part that was written.
-      const view = await addPhoto(backend, request.getDecorator<string>('uploaderId'), purpose, { id, ...photo });
+      const view = await addPhoto(backend, userId, purpose, { id, ...photo });
       await photos.save(id, isPublicPurpose(purpose), files);
       return view;
     },
-  );
+  });
 
   function send(reply: FastifyReply, fileName: string, isPublic: boolean) {
     const path = photos.pathOf(fileName, isPublic);

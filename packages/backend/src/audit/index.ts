@@ -1,11 +1,36 @@
-import type { Tx } from '../backend';
-import { toJson } from '../database/json';
+import type { AuditEntry, Page } from '@tackle/core';
+import { personColumns, personView } from '../accounts';
+import type { Backend, Tx } from '../backend';
+import { mapPage, newestFirst, type PageRequest } from '../database/paging';
 
-export type StaffAction = 'transfer_entered' | 'transfer_matched' | 'transfer_flagged';
+type Deed = Pick<AuditEntry, 'action' | 'targetId'> & Partial<Pick<AuditEntry, 'orderId' | 'amountSatang' | 'note'>>;
 
-export async function logStaffAction(tx: Tx, staffId: string, action: StaffAction, targetId: string, details: object) {
+/** Also refreshes every colleague's queue. */
+export async function logStaffAction(tx: Tx, staffId: string, deed: Deed): Promise<void> {
   await tx.db
     .insertInto('auditLog')
-    .values({ staffId, action, targetId, details: toJson(details), createdAt: tx.now() })
+    .values({ ...deed, staffId, createdAt: tx.now() })
     .execute();
+  tx.signal({ topic: 'staff' });
+}
+
+export async function listStaffActions(backend: Backend, request: PageRequest): Promise<Page<AuditEntry>> {
+  const query = backend.db
+    .selectFrom('auditLog')
+    .innerJoin('users', 'users.id', 'auditLog.staffId')
+    .selectAll('auditLog')
+    .select(personColumns);
+  return mapPage(await newestFirst(query, 'auditLog', request), (row) => {
+    const { action, targetId, orderId, amountSatang, note, createdAt } = row;
+    return {
+      id: String(row.seq),
+      staff: personView(backend, row),
+      action,
+      targetId,
+      orderId,
+      amountSatang,
+      note,
+      createdAt,
+    };
+  });
 }

@@ -18,20 +18,33 @@ export function toPage<Row>(rows: Row[], pageSize: number, sortValuesOf: (row: R
   return { items, nextCursor: last && rows.length > pageSize ? sortValuesOf(last).join('.') : null };
 }
 
-export async function newestFirst<Db, Table extends keyof Db, Row extends { seq: number }>(
+/** Pages by `seq`, or by another column and then `seq`. */
+export async function pageBy<Db, Table extends keyof Db, Row extends { seq: number }>(
+  query: SelectQueryBuilder<Db, Table, Row>,
+  {
+    table,
+    column = 'seq',
+    direction,
+  }: { table: Table & string; column?: keyof Row & string; direction: 'asc' | 'desc' },
+  request: PageRequest,
+): Promise<Page<Row>> {
+  const columns = [...new Set([column, 'seq' as const])];
+  const refs = columns.map((name) => sql.ref(`${table}.${name}`));
+  const cursor = cursorValues(request);
+  const past = sql<boolean>`(${sql.join(refs)}) ${sql.raw(direction === 'asc' ? '>' : '<')} (${sql.join(columns.map((_, index) => cursor[index] ?? 0))})`;
+  const pageSize = pageSizeOf(request);
+  const rows = await refs
+    .reduce((sorted, ref) => sorted.orderBy(ref, direction), cursor.length > 0 ? query.where(past) : query)
+    .limit(pageSize + 1)
+    .execute();
+  return toPage(rows, pageSize, (row) => columns.map((name) => Number(row[name])));
+}
+
+export const newestFirst = <Db, Table extends keyof Db, Row extends { seq: number }>(
   query: SelectQueryBuilder<Db, Table, Row>,
   table: Table & string,
   request: PageRequest,
-): Promise<Page<Row>> {
-  const seq = sql.ref<number>(`${table}.seq`);
-  const [before] = cursorValues(request);
-  const pageSize = pageSizeOf(request);
-  const rows = await (before === undefined ? query : query.where(seq, '<', before))
-    .orderBy(seq, 'desc')
-    .limit(pageSize + 1)
-    .execute();
-  return toPage(rows, pageSize, (row) => [row.seq]);
-}
+): Promise<Page<Row>> => pageBy(query, { table, direction: 'desc' }, request);
 
 export const mapPage = <Row, Item>({ items, nextCursor }: Page<Row>, view: (row: Row) => Item): Page<Item> => ({
   items: items.map(view),

@@ -1,9 +1,13 @@
 import type {
+  AuditEntry,
   Category,
   Condition,
+  Destination,
   DisbursementKind,
   DisbursementState,
+  EntryKind,
   KycStatus,
+  LedgerAccount,
   ListingStatus,
   MediaPurpose,
   MoveName,
@@ -11,11 +15,16 @@ import type {
   OrderState,
   Role,
   ShipAddress,
+  StatementLine,
+  TransferAlert,
   TransferFlag,
+  TransferSource,
+  TransferStatus,
   Visibility,
+  WithdrawalBooking,
 } from '@tackle/core';
 import type { Generated } from 'kysely';
-import type { Json } from './json';
+import type { Json, Sealed } from './json';
 
 /** `seq` orders rows and makes cursors. `id` is random, and is the name that the API shows. */
 interface Entity {
@@ -40,7 +49,15 @@ export interface Snapshot {
   photos: StoredPhoto[];
 }
 
-export type LedgerAccount = 'bank' | 'unmatched' | 'escrow' | 'payouts_owed' | 'refunds_owed' | 'fees';
+/** What a statement's line is paired by. */
+export interface BankRecord {
+  amountSatang: number;
+  /** The statement's time or, until one shows it, the time that was reported. */
+  bankAt: number;
+  balanceSatang: number | null;
+  /** The last import that had a line for it, so that no import pairs it twice. */
+  statementSeq: Generated<number>;
+}
 
 export type Tables = {
   meta: { key: string; value: string };
@@ -122,28 +139,73 @@ export type Tables = {
   };
 
   /** Money that reached the platform's bank account: the API's payment events. */
-  transfers: Entity & {
-    amountSatang: number;
-    receivedAt: number;
-    rawRef: string;
-    /** `rawRef` however it was typed, which is what is unique. */
-    refKey: string;
-    payRef: string | null;
-    senderRef: string | null;
-    source: 'staff' | 'simulation';
-    matchedOrderId: string | null;
-    flag: TransferFlag | null;
-    flaggedOrderId: string | null;
+  transfers: Entity &
+    BankRecord & {
+      receivedAt: number;
+      rawRef: string;
+      payRef: string | null;
+      senderRef: string | null;
+      /** Who reported it first. The three flags say who has reported it by now. */
+      source: TransferSource;
+      onStatement: 0 | 1;
+      seenByFeed: 0 | 1;
+      seenByHand: 0 | 1;
+      /** On a hand entry: a statement shows a deposit of its day and amount that may be the same. */
+      suspected: Generated<0 | 1>;
+      status: Generated<TransferStatus>;
+      matchedOrderId: string | null;
+      /** The order that it was meant for. */
+      linkedOrderId: string | null;
+      linkedBy: 'reference' | 'staff' | null;
+      flag: TransferFlag | null;
+    };
+  /** Bank references, however they were typed. A feed and a member of staff may each give one for a transfer. */
+  transferRefs: { refKey: string; transferId: string };
+  transferAlerts: Entity & Pick<TransferAlert, 'kind' | 'amountSatang'> & { transferId: string; open: 0 | 1 };
+  paymentClaims: Omit<Entity, 'id'> & {
+    orderId: string;
+    slipId: string | null;
+    state: 'open' | 'settled' | 'not_found';
   };
-  /** Money that has to leave it. `sourceId` is the order or transfer, and is unique. */
+
+  payoutMethods: { userId: string; destination: Sealed<Destination>; savedAt: number; heldUntil: number };
+  /** Money that has to leave the account. `sourceId` is the order or transfer, and is unique. */
   disbursements: Entity & {
     kind: DisbursementKind;
     sourceId: string;
+    orderId: string;
+    title: string;
     userId: string;
     amountSatang: number;
+    feeSatang: number;
     state: DisbursementState;
+    heldUntil: number;
+    /** Frozen by a claim. */
+    destination: Sealed<Destination> | null;
+    claimedBy: string | null;
+    claimedAt: number | null;
+    bankRef: string | null;
+    sentAt: number | null;
+    failure: string | null;
+    failedAt: number | null;
   };
+  /** Money that a statement shows leaving it. Each is explained by a disbursement or a booking, or is a difference. */
+  withdrawals: Entity &
+    BankRecord & { description: string; disbursementId: string | null; bookedAs: WithdrawalBooking | null };
+
+  statements: Omit<Entity, 'id'> & {
+    staffId: string;
+    firstAt: number;
+    lastAt: number;
+    openingSatang: number | null;
+    closingSatang: number | null;
+    addedLines: Generated<0 | 1>;
+  };
+  /** Lines of an accepted statement that are still to be entered. */
+  statementChunks: { seq: Generated<number>; statementSeq: number; lines: Json<StatementLine[]> };
+
   ledgerEntries: Omit<Entity, 'id'> & {
+    kind: EntryKind;
     debit: LedgerAccount;
     credit: LedgerAccount;
     amountSatang: number;
@@ -156,5 +218,6 @@ export type Tables = {
       params: Json<Notification['params']>;
       read: 0 | 1;
     };
-  auditLog: Omit<Entity, 'id'> & { staffId: string; action: string; targetId: string; details: Json<object> };
+  auditLog: Omit<Entity, 'id'> &
+    Pick<AuditEntry, 'action' | 'targetId' | 'orderId' | 'amountSatang' | 'note'> & { staffId: string };
 };

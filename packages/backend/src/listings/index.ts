@@ -1,2 +1,3 @@
 export { listingsRoutes } from './routes';
+export type { Product } from './shelf';
 export { reserveUnit, setUnitStatus } from './units';

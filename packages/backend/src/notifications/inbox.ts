@@ -1,6 +1,7 @@
 import type { Notification, Page } from '@tackle/core';
 import { sql } from 'kysely';
 import type { Db, Tx } from '../backend';
+import { countOf } from '../database/counting';
 import { fromJson, toJson } from '../database/json';
 import { mapPage, newestFirst, type PageRequest } from '../database/paging';
 import { newId } from '../ids';
@@ -28,15 +29,8 @@ export async function listNotifications(db: Db, userId: string, request: PageReq
   }));
 }
 
-export async function countUnread(db: Db, userId: string): Promise<number> {
-  const { count } = await db
-    .selectFrom('notifications')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('userId', '=', userId)
-    .where('read', '=', UNREAD)
-    .executeTakeFirstOrThrow();
-  return count;
-}
+export const countUnread = (db: Db, userId: string): Promise<number> =>
+  countOf(db.selectFrom('notifications').where('userId', '=', userId).where('read', '=', UNREAD));
 
 export async function markRead(tx: Tx, userId: string, targetId?: string): Promise<void> {
   const unread = tx.db

@@ -1,10 +1,19 @@
-import { DAY_MS, isOpenState, limits, moves, type OrderRequest, promptPayPayload, Refusal } from '@tackle/core';
+import {
+  DAY_MS,
+  isOpenAt,
+  isOpenState,
+  limits,
+  moves,
+  type OrderRequest,
+  promptPayPayload,
+  Refusal,
+} from '@tackle/core';
 import { sql } from 'kysely';
 import { rememberAddress } from '../accounts';
 import type { Tx } from '../backend';
 import { fromJson, toJson } from '../database/json';
 import { newId, randomCode } from '../ids';
-import { reserveUnit } from '../listings';
+import { type Product, reserveUnit } from '../listings';
 import { holdPhotos } from '../media';
 import { lockOrder, type OrderRow, recordMove } from './process';
 
@@ -41,25 +50,15 @@ async function refuseHoarding(tx: Tx, buyerId: string, listingId: string): Promi
   if (abandoned.length >= limits.unpaidOrdersPerListingPerDay) throw new Refusal('LEFT_UNPAID_TOO_OFTEN');
 }
 
-export async function placeOrder(tx: Tx, buyerId: string, request: OrderRequest): Promise<OrderRow> {
-  const { listingId, expectedTotalSatang } = request;
-  const shipAddress = toJson(request.shipAddress);
-  await rememberAddress(tx, buyerId, request.shipAddress);
-
-  const repeated = await ownOpenOrder(tx, buyerId, listingId);
-  if (repeated) {
-    if (repeated.paidAt !== null) return repeated;
-    // The seller has not seen the address yet, so a corrected one still counts.
-    await tx.db.updateTable('orders').set({ shipAddress }).where('id', '=', repeated.id).execute();
-    return { ...repeated, shipAddress };
-  }
-
-  const product = await reserveUnit(tx, listingId, buyerId);
+/** Writes the order for a unit that has just been reserved. */
+export async function openOrder(
+  tx: Tx,
+  { listingId, product }: { listingId: string; product: Product },
+  { buyerId, shipAddress }: Pick<OrderRow, 'buyerId' | 'shipAddress'>,
+  placedBy: string,
+): Promise<OrderRow> {
   const { title, description, category, brand, condition, priceSatang, shippingSatang } = product;
   const totalSatang = priceSatang + shippingSatang;
-  if (totalSatang !== expectedTotalSatang) throw new Refusal('PRICE_CHANGED', { totalSatang });
-  await refuseHoarding(tx, buyerId, listingId);
-
   const createdAt = tx.now();
   const expiresAt = createdAt + limits.payWithinMs;
   const payRef = randomCode(tx, PAY_REF_LENGTH);
@@ -95,6 +94,28 @@ export async function placeOrder(tx: Tx, buyerId: string, request: OrderRequest)
     order.id,
     photos.map(({ id }) => id),
   );
-  await recordMove(tx, order, 'place', { title, at: createdAt, userId: buyerId });
+  await recordMove(tx, order, 'place', { title, at: createdAt, userId: placedBy });
   return order;
+}
+
+export async function placeOrder(tx: Tx, buyerId: string, request: OrderRequest): Promise<OrderRow> {
+  const { listingId, expectedTotalSatang } = request;
+  const shipAddress = toJson(request.shipAddress);
+  await rememberAddress(tx, buyerId, request.shipAddress);
+
+  const repeated = await ownOpenOrder(tx, buyerId, listingId);
+  if (repeated) {
+    if (repeated.paidAt !== null) return repeated;
+    // The seller has not seen the address yet, so a corrected one still counts.
+    await tx.db.updateTable('orders').set({ shipAddress }).where('id', '=', repeated.id).execute();
+    return { ...repeated, shipAddress };
+  }
+
+  const { checkoutHours } = tx.settings;
+  if (checkoutHours && !isOpenAt(checkoutHours, tx.now())) throw new Refusal('CHECKOUT_CLOSED');
+  const product = await reserveUnit(tx, listingId, buyerId);
+  const totalSatang = product.priceSatang + product.shippingSatang;
+  if (totalSatang !== expectedTotalSatang) throw new Refusal('PRICE_CHANGED', { totalSatang });
+  await refuseHoarding(tx, buyerId, listingId);
+  return openOrder(tx, { listingId, product }, { buyerId, shipAddress }, buyerId);
 }

@@ -71,13 +71,6 @@ export async function recordMove(
   tx.signal({ topic: 'staff' });
 }
 
-const moneyEffects = {
-  hold: (tx: Tx, { id: orderId, totalSatang }: OrderRow, { transferId }: Mover) =>
-    postEntries(tx, { debit: 'unmatched', credit: 'escrow', amountSatang: totalSatang, orderId, transferId }),
-  pay_out: owePayout,
-  refund: oweRefund,
-};
-
 /** The only place where an order changes state. It does all that the move table says, or refuses. */
 export async function applyMove(
   tx: Tx,
@@ -110,7 +103,13 @@ export async function applyMove(
     await tx.db.updateTable('orderLines').set({ open: 0 }).where('orderId', '=', order.id).execute();
   }
   if (move.units) for (const { listingId } of lines) await setUnitStatus(tx, listingId, move.units);
-  if (move.money) await moneyEffects[move.money](tx, order, mover);
-  await recordMove(tx, order, name, { title: fromJson(found(lines[0]).snapshot).title, at, userId: mover.userId });
+  const { title } = fromJson(found(lines[0]).snapshot);
+  if (move.money === 'hold') {
+    const held = { amountSatang: order.totalSatang, orderId: order.id, transferId: mover.transferId };
+    await postEntries(tx, [{ kind: 'escrow', debit: 'unmatched', credit: 'escrow', ...held }]);
+  }
+  if (move.money === 'pay_out') await owePayout(tx, order, title, { unconfirmed: mover.actor === 'clock' });
+  if (move.money === 'refund') await oweRefund(tx, order, title);
+  await recordMove(tx, order, name, { title, at, userId: mover.userId });
   return order;
 }

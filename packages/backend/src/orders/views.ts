@@ -10,10 +10,12 @@ import {
 } from '@tackle/core';
 import { found, type Viewer } from '../access';
 import { peopleById } from '../accounts';
-import { type Backend, transact } from '../backend';
+import { type Backend, type Db, transact } from '../backend';
+import { countOf } from '../database/counting';
 import { fromJson } from '../database/json';
 import { newestFirst, type PageRequest } from '../database/paging';
 import { photoView } from '../media';
+import { moneyView } from './money-view';
 import { lockOrder, type OrderRow, partyOf } from './process';
 
 async function loadCards(backend: Backend, orders: OrderRow[]) {
@@ -69,15 +71,8 @@ export async function listOrders(
 }
 
 export async function countWaitingOrders({ db }: Backend, userId: string) {
-  const count = async (role: Party, state: OrderRow['state']) => {
-    const { count } = await db
-      .selectFrom('orders')
-      .select(({ fn }) => fn.countAll<number>().as('count'))
-      .where(`${role}Id`, '=', userId)
-      .where('state', '=', state)
-      .executeTakeFirstOrThrow();
-    return count;
-  };
+  const count = (role: Party, state: OrderRow['state']) =>
+    countOf(db.selectFrom('orders').where(`${role}Id`, '=', userId).where('state', '=', state));
   return { ordersToPay: await count('buyer', 'awaiting_payment'), ordersToShip: await count('seller', 'paid') };
 }
 
@@ -87,12 +82,7 @@ const roleOf = (order: OrderRow, viewer: Viewer) =>
 
 async function loadOutcome({ db }: Backend, order: OrderRow, listingId: string) {
   if (order.state !== 'completed' && order.state !== 'refunded') return {};
-  const [disbursement, review, relistable] = await Promise.all([
-    db
-      .selectFrom('disbursements')
-      .select(['kind', 'state', 'amountSatang'])
-      .where('sourceId', '=', order.id)
-      .executeTakeFirst(),
+  const [review, relistable] = await Promise.all([
     db.selectFrom('reviews').select(['stars', 'comment']).where('orderId', '=', order.id).executeTakeFirst(),
     db
       .selectFrom('listings')
@@ -103,7 +93,7 @@ async function loadOutcome({ db }: Backend, order: OrderRow, listingId: string) 
       .where('products.deletedAt', 'is', null)
       .executeTakeFirst(),
   ]);
-  return { disbursement, review, relistable };
+  return { review, relistable };
 }
 
 export async function orderView(backend: Backend, order: OrderRow, viewer: Viewer): Promise<Order> {
@@ -111,14 +101,13 @@ export async function orderView(backend: Backend, order: OrderRow, viewer: Viewe
   const serverTime = backend.now();
   const { cards, lines } = await loadCards(backend, [order]);
   const card = found(cards[0]);
-  const { disbursement, review, relistable } = await loadOutcome(backend, order, card.listingId);
+  const { review, relistable } = await loadOutcome(backend, order, card.listingId);
   const timeline = await backend.db
     .selectFrom('orderEvents')
     .select(['move', 'state', 'createdAt'])
     .where('orderId', '=', order.id)
     .orderBy('seq')
     .execute();
-  const payout = disbursement?.kind === 'payout' ? disbursement : undefined;
 
   return {
     ...card,
@@ -141,8 +130,7 @@ export async function orderView(backend: Backend, order: OrderRow, viewer: Viewe
     paidAt: order.paidAt,
     shippedAt: order.shippedAt,
     completedAt: order.completedAt,
-    payoutState: payout ? (payout.state === 'sent' ? 'sent' : 'pending') : 'none',
-    disbursement: disbursement ?? null,
+    ...(await moneyView(backend, order, viewerRole)),
     timeline,
     moves: openMoves(order, viewerRole, serverTime),
     review: review ?? null,
@@ -157,4 +145,14 @@ export async function getOrder(backend: Backend, id: string, viewer: Viewer): Pr
   const order = found(await backend.db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirst());
   const overdue = order.dueAt !== null && order.dueAt <= backend.now();
   return orderView(backend, overdue ? await transact(backend, (tx) => lockOrder(tx, id)) : order, viewer);
+}
+
+export async function titleOf(db: Db, orderId: string): Promise<string> {
+  const line = await db
+    .selectFrom('orderLines')
+    .select('snapshot')
+    .where('orderId', '=', orderId)
+    .orderBy('seq')
+    .executeTakeFirstOrThrow();
+  return fromJson(line.snapshot).title;
 }

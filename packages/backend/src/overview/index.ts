@@ -1,17 +1,24 @@
 import { anyone, signedIn } from '../access';
+import { countToPay, needsPayoutMethod } from '../disbursements';
 import { countUnread } from '../notifications';
 import { countWaitingOrders } from '../orders';
-import { countUnmatched } from '../payments';
+import { countPaymentClaims, countUnmatched } from '../payments';
 
 export const overviewRoutes = {
   site: anyone.overview.site.handler(({ context }) => {
-    const { mode, feeBasisPoints, payee, payeeName } = context.backend.settings;
-    return { mode, feeBasisPoints, payeeId: payee.id, payeeName };
+    const { mode, feeBasisPoints, payee, payeeName, hasBankFeed, checkoutHours } = context.backend.settings;
+    return { mode, feeBasisPoints, payeeId: payee.id, payeeName, hasBankFeed, checkoutHours };
   }),
 
-  counts: signedIn.overview.counts.handler(async ({ context: { backend, viewer } }) => ({
-    ...(await countWaitingOrders(backend, viewer.id)),
-    unreadNotifications: await countUnread(backend.db, viewer.id),
-    unmatchedTransfers: viewer.role === 'admin' ? await countUnmatched(backend.db) : 0,
-  })),
+  counts: signedIn.overview.counts.handler(async ({ context: { backend, viewer } }) => {
+    const isStaff = viewer.role === 'admin';
+    return {
+      ...(await countWaitingOrders(backend, viewer.id)),
+      unreadNotifications: await countUnread(backend.db, viewer.id),
+      needsPayoutMethod: await needsPayoutMethod(backend.db, viewer.id),
+      unmatchedTransfers: isStaff ? await countUnmatched(backend.db) : 0,
+      paymentClaims: isStaff ? await countPaymentClaims(backend.db) : 0,
+      disbursementsToPay: isStaff ? await countToPay(backend) : 0,
+    };
+  }),
 };

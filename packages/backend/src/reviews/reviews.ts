@@ -6,7 +6,7 @@ import type { Backend, Db, Tx } from '../backend';
 import { mapPage, newestFirst, type PageRequest } from '../database/paging';
 import { newId } from '../ids';
 import { notify } from '../notifications';
-import { lockOrder, orderCards, partyOf } from '../orders';
+import { lockOrder, partyOf, titleOf } from '../orders';
 
 const reviewRows = (db: Db) =>
   db.selectFrom('reviews').innerJoin('users', 'users.id', 'reviews.buyerId').selectAll('reviews').select(personColumns);
@@ -39,7 +39,7 @@ export async function writeReview(
   }
 
   const { sellerId, totalSatang } = order;
-  const { title } = found((await orderCards(tx, [order]))[0]);
+  const title = await titleOf(tx.db, orderId);
   await tx.db
     .insertInto('reviews')
     .values({ id: newId(tx), orderId, sellerId, buyerId, itemTitle: title, stars, comment, createdAt: tx.now() })

@@ -18,7 +18,7 @@ export interface StatementLine {
 
 /** The query of `POST /admin/statements`, whose body is the file's bytes. */
 export const statementQuery = object({
-  dryRun: boolean(),
+  dryRun: boolean().transform((value: unknown, given: unknown) => (given === '' ? undefined : value)),
   encoding: choice(sheetEncodings).transform((value: unknown) =>
     typeof value === 'string' ? value.toLowerCase() || undefined : value,
   ),

@@ -1,3 +1,5 @@
+import { commonColumns, type Engine } from './columns';
+
 const searchIndex = {
   sqlite: ['searchByAge', 'searchByPrice'].map(
     (name) => `create virtual table "${name}" using fts5(
@@ -10,22 +12,8 @@ const searchIndex = {
   ],
 };
 
-const appendOnlyLedger = {
-  sqlite: ['update', 'delete'].map(
-    (change) => `create trigger "ledgerRefuses_${change}" before ${change} on "ledgerEntries"
-      begin select raise(abort, 'The ledger is append-only'); end`,
-  ),
-  postgres: [
-    `create function "refuseLedgerChange"() returns trigger language plpgsql
-      as $$ begin raise exception 'The ledger is append-only'; end $$`,
-    `create trigger "ledgerRefusesChange" before update or delete on "ledgerEntries"
-      for each row execute function "refuseLedgerChange"()`,
-  ],
-};
-
-export function marketplaceSchema(engine: 'sqlite' | 'postgres'): string[] {
-  const seq = `seq ${engine === 'sqlite' ? 'integer' : 'bigint generated always as identity'} primary key`;
-  const entity = `${seq}, id text not null unique, "createdAt" bigint not null`;
+export function marketplaceSchema(engine: Engine): string[] {
+  const { seq, entity } = commonColumns(engine);
   return [
     'create table meta (key text primary key, value text not null)',
 
@@ -108,6 +96,7 @@ export function marketplaceSchema(engine: 'sqlite' | 'postgres'): string[] {
     `create index "ordersOfBuyerByState" on orders ("buyerId", state, "createdAt")`,
     `create index "ordersOfSellerByState" on orders ("sellerId", state)`,
     `create index "ordersByTotal" on orders ("totalSatang", "createdAt")`,
+    `create index "ordersByTracking" on orders ("trackingNo") where "trackingNo" is not null`,
     `create index "ordersDue" on orders ("dueAt") where "dueAt" is not null`,
     `create table "orderLines" (${seq},
       "orderId" text not null references orders (id),
@@ -134,35 +123,6 @@ export function marketplaceSchema(engine: 'sqlite' | 'postgres'): string[] {
       comment text not null)`,
     `create index "reviewsOfSeller" on reviews ("sellerId", seq)`,
 
-    `create table transfers (${entity},
-      "amountSatang" bigint not null check ("amountSatang" > 0),
-      "receivedAt" bigint not null,
-      "rawRef" text not null,
-      "refKey" text not null unique,
-      "payRef" text,
-      "senderRef" text,
-      source text not null,
-      "matchedOrderId" text references orders (id),
-      flag text,
-      "flaggedOrderId" text references orders (id))`,
-    `create unique index "oneTransferPerOrder" on transfers ("matchedOrderId") where "matchedOrderId" is not null`,
-    `create index "unmatchedTransfers" on transfers ("receivedAt", seq) where "matchedOrderId" is null`,
-    `create table disbursements (${entity},
-      kind text not null,
-      "sourceId" text not null unique,
-      "userId" text not null references users (id),
-      "amountSatang" bigint not null check ("amountSatang" >= 0),
-      state text not null)`,
-    `create table "ledgerEntries" (${seq},
-      debit text not null,
-      credit text not null,
-      "amountSatang" bigint not null check ("amountSatang" > 0),
-      "orderId" text references orders (id),
-      "transferId" text references transfers (id),
-      "createdAt" bigint not null,
-      check (debit <> credit))`,
-    ...appendOnlyLedger[engine],
-
     `create table notifications (${entity},
       "userId" text not null references users (id),
       kind text not null,
@@ -172,12 +132,5 @@ export function marketplaceSchema(engine: 'sqlite' | 'postgres'): string[] {
       read bigint not null)`,
     `create index "notificationsOfUser" on notifications ("userId", seq)`,
     `create index "unreadNotifications" on notifications ("userId", "targetId") where read = 0`,
-
-    `create table "auditLog" (${seq},
-      "staffId" text not null references users (id),
-      action text not null,
-      "targetId" text not null,
-      details text not null,
-      "createdAt" bigint not null)`,
   ];
 }

@@ -1,0 +1,37 @@
+import type { CallContext, Viewer } from '@tackle/backend';
+import { API_PREFIX, type RefusalCode } from '@tackle/core';
+import type { FastifyInstance } from 'fastify';
+import { callContextOf, type Host } from '../host';
+import { refuseErrors } from './refusals';
+
+interface Upload {
+  path: string;
+  mostBytes: number;
+  tooLarge: RefusalCode;
+  admit(context: CallContext): Promise<Viewer>;
+  receive(upload: { bytes: Buffer; query: object; userId: string }): Promise<object>;
+}
+
+/** A route whose body is a file's bytes. The caller is admitted first, so that a stranger cannot make the server buffer one. */
+export async function uploadRoute(
+  parent: FastifyInstance,
+  host: Host,
+  { path, mostBytes, tooLarge, admit, receive }: Upload,
+) {
+  await parent.register(async (app) => {
+    app.removeAllContentTypeParsers();
+    app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+    app.setErrorHandler(refuseErrors(tooLarge));
+    app.decorateRequest('userId', '');
+    app.addHook('onRequest', async (request) =>
+      request.setDecorator('userId', (await admit(callContextOf(host, request))).id),
+    );
+    app.post<{ Body?: Buffer }>(API_PREFIX + path, { bodyLimit: mostBytes }, (request) =>
+      receive({
+        bytes: request.body ?? Buffer.alloc(0),
+        query: { ...Object(request.query) },
+        userId: request.getDecorator<string>('userId'),
+      }),
+    );
+  });
+}

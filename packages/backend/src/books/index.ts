@@ -1,0 +1,3 @@
+export { importStatement, resumeImport } from './importing';
+export { previewStatement } from './preview';
+export { booksRoutes } from './routes';

@@ -1,0 +1,70 @@
+import { type Destination, limits, type Party, type PayoutMethodFields, type PayoutSettings } from '@tackle/core';
+import type { Backend, Db, Tx } from '../backend';
+import { seal, unseal } from '../database/json';
+import { notify } from '../notifications';
+import { masked } from './views';
+
+export const FUNDED_STATES = ['paid', 'shipped', 'disputed'] as const;
+
+const methodOf = (db: Db, userId: string) =>
+  db.selectFrom('payoutMethods').selectAll().where('userId', '=', userId).executeTakeFirst();
+
+/** Whether money is owed to the user, or is in escrow for an order in which they have one of these roles. */
+async function hasMoneyAtStake(db: Db, userId: string, roles: Party[]): Promise<boolean> {
+  const queries = [
+    db.selectFrom('disbursements').select('id').where('userId', '=', userId).where('sentAt', 'is', null).limit(1),
+    ...roles.map((role) =>
+      db.selectFrom('orders').select('id').where(`${role}Id`, '=', userId).where('state', 'in', FUNDED_STATES).limit(1),
+    ),
+  ];
+  for (const query of queries) if (await query.executeTakeFirst()) return true;
+  return false;
+}
+
+export const needsPayoutMethod = async (db: Db, userId: string): Promise<boolean> =>
+  !(await methodOf(db, userId)) && hasMoneyAtStake(db, userId, ['seller']);
+
+/** A first method redirects money just as a changed one does, if there already is money to redirect. */
+export async function payoutSettingsOf({ db, vault, now }: Backend, userId: string): Promise<PayoutSettings> {
+  const method = await methodOf(db, userId);
+  return {
+    method: method ? masked(unseal(vault, method.destination, userId)) : null,
+    heldUntil: method && method.heldUntil > now() ? method.heldUntil : null,
+    savingStartsHold: method !== undefined || (await hasMoneyAtStake(db, userId, ['buyer', 'seller'])),
+  };
+}
+
+function destinationOf({
+  kind,
+  promptpayId = null,
+  bankCode = null,
+  accountName = null,
+  accountNumber = null,
+}: PayoutMethodFields): Destination {
+  return kind === 'bank'
+    ? { kind, promptpayId: null, bankCode, accountName, accountNumber }
+    : { kind, promptpayId, bankCode: null, accountName: null, accountNumber: null };
+}
+
+export async function setPayoutMethod(tx: Tx, userId: string, fields: PayoutMethodFields): Promise<PayoutSettings> {
+  const destination = destinationOf(fields);
+  const before = await methodOf(tx.db, userId);
+  const settings = await payoutSettingsOf(tx, userId);
+  if (before && JSON.stringify(unseal(tx.vault, before.destination, userId)) === JSON.stringify(destination))
+    return settings;
+
+  const method = {
+    destination: seal(tx.vault, destination, userId),
+    savedAt: tx.now(),
+    heldUntil: settings.savingStartsHold ? tx.now() + limits.payoutHoldMs : 0,
+  };
+  await tx.db
+    .insertInto('payoutMethods')
+    .values({ userId, ...method })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(method))
+    .execute();
+  await notify(tx, { userId, kind: 'payout_method_changed', targetType: 'user', targetId: userId, params: {} });
+  for (const topic of ['money', 'orders'] as const) tx.signal({ topic, userId });
+  tx.signal({ topic: 'staff' });
+  return payoutSettingsOf(tx, userId);
+}

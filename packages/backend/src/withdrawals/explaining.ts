@@ -1,0 +1,91 @@
+import { DAY_MS, limits, Refusal, type WithdrawalBooking } from '@tackle/core';
+import { found } from '../access';
+import { logStaffAction } from '../audit';
+import type { Db, Tx } from '../backend';
+import { type Entry, groupBy, lockBank, postEntries, reversalOf } from '../ledger';
+
+// A transfer to another bank, made before a weekend, can take this long to show.
+const SLOWEST_POSTING_MS = 3 * DAY_MS;
+
+/** Sent payments that no statement has shown yet. */
+export const unconfirmedPayments = (db: Db) =>
+  db
+    .selectFrom('disbursements')
+    .where('sentAt', 'is not', null)
+    .where('amountSatang', '>', 0)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(selectFrom('withdrawals').select('disbursementId').whereRef('disbursementId', '=', 'disbursements.id')),
+      ),
+    );
+
+export const unexplainedWithdrawals = (db: Db) =>
+  db.selectFrom('withdrawals').where('disbursementId', 'is', null).where('bookedAs', 'is', null);
+
+/** The times at which the bank may show a payment: from its claim until shortly after it was marked sent. */
+export const postingWindowOf = ({ claimedAt, sentAt }: { claimedAt: number | null; sentAt: number | null }) => ({
+  from: (claimedAt ?? 0) - limits.pairingWindowMs,
+  to: (sentAt ?? 0) + SLOWEST_POSTING_MS,
+});
+
+/** Pairs the unexplained withdrawals of a period with sent payments of the same amount, whichever was recorded first. */
+export async function pairWithSentPayments({ db }: Tx, { from, to }: { from: number; to: number }): Promise<void> {
+  const payments = await unconfirmedPayments(db)
+    .select(['id', 'amountSatang', 'claimedAt', 'sentAt'])
+    .where('sentAt', '>=', from - SLOWEST_POSTING_MS)
+    .where('claimedAt', '<=', to + limits.pairingWindowMs)
+    .orderBy('sentAt')
+    .execute();
+  if (payments.length === 0) return;
+  const waiting = groupBy(payments, (payment) => payment.amountSatang);
+  const withdrawals = await unexplainedWithdrawals(db)
+    .select(['id', 'amountSatang', 'bankAt'])
+    .where((eb) => eb.between('bankAt', from, to))
+    .orderBy('bankAt')
+    .execute();
+
+  for (const { id, amountSatang, bankAt } of withdrawals) {
+    const sameAmount = waiting.get(amountSatang) ?? [];
+    const index = sameAmount.map(postingWindowOf).findIndex((window) => window.from <= bankAt && bankAt <= window.to);
+    const [payment] = index < 0 ? [] : sameAmount.splice(index, 1);
+    if (payment) await db.updateTable('withdrawals').set({ disbursementId: payment.id }).where('id', '=', id).execute();
+  }
+}
+
+/** Replaces whatever explained a withdrawal before. */
+export async function explainWithdrawal(
+  tx: Tx,
+  staffId: string,
+  { id, as, disbursementId }: { id: string; as?: WithdrawalBooking; disbursementId?: string },
+): Promise<void> {
+  await lockBank(tx);
+  const { db } = tx;
+  const withdrawal = found(await db.selectFrom('withdrawals').selectAll().where('id', '=', id).executeTakeFirst());
+  const { amountSatang } = withdrawal;
+  const explanation = { disbursementId: disbursementId ?? null, bookedAs: disbursementId ? null : (as ?? null) };
+  if (explanation.disbursementId === withdrawal.disbursementId && explanation.bookedAs === withdrawal.bookedAs) return;
+
+  // Unpairing would let a payment be marked failed and sent again, so its recipient may not touch it.
+  const concerned = [withdrawal.disbursementId ?? '', disbursementId ?? ''];
+  const own = await db
+    .selectFrom('disbursements')
+    .select('id')
+    .where('id', 'in', concerned)
+    .where('userId', '=', staffId)
+    .executeTakeFirst();
+  if (own) throw new Refusal('STAFF_IS_PARTY');
+  if (disbursementId) {
+    const payment = await unconfirmedPayments(db)
+      .select('amountSatang')
+      .where('id', '=', disbursementId)
+      .executeTakeFirst();
+    if (payment?.amountSatang !== amountSatang) throw new Refusal('BOOKS_CHANGED');
+  }
+
+  const booking = (kind: WithdrawalBooking | null): Entry[] =>
+    kind ? [{ kind, debit: 'fees', credit: 'bank', amountSatang }] : [];
+  await postEntries(tx, [...booking(withdrawal.bookedAs).map(reversalOf), ...booking(explanation.bookedAs)]);
+  await db.updateTable('withdrawals').set(explanation).where('id', '=', id).execute();
+  const note = explanation.bookedAs ?? explanation.disbursementId;
+  await logStaffAction(tx, staffId, { action: 'withdrawal_explained', targetId: id, amountSatang, note });
+}
