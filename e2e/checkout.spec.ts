@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { ADDRESS, buy, listingFields, publish, saleAt } from '../testkit/trade';
+import { ADDRESS, buy, publish, saleAt } from '../testkit/trade';
 import { decodeQr, fieldsOf, scanScreen } from './support/qr';
 import { checkOut, enterAddress } from './support/steps';
 import { expect, test } from './support/test';
@@ -58,7 +58,7 @@ test('a price raised during checkout makes no order, and shows the new total', a
   const seller = await market.trader();
   const account = await market.trader();
   const listing = await publish(seller);
-  const raised = await listingFields(seller, { priceSatang: 140_000 });
+  const raised = { priceSatang: 140_000 };
   const buyer = await visit(`/listings/${listing.id}/checkout`, { as: account });
   await enterAddress(buyer);
   await buyer.page.route(

@@ -62,7 +62,7 @@ test('two newcomers complete a protected sale in Thai, without a reload', async 
 
   await test.step('the buyer confirms and reviews', async () => {
     await buyer.sees('EB123456785TH');
-    await buyer.confirm('ยืนยันรับสินค้า', 'ใช่ ปล่อยเงินให้ผู้ขาย');
+    await buyer.confirm('ยืนยันรับสินค้า', 'ใช่ โอนเงินให้ผู้ขาย');
     await buyer.choose('4 ดาว');
     await buyer.press('ส่งรีวิว');
     await seller.sees('ยอด ฿1,250.00 รอโอนให้คุณ');

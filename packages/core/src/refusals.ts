@@ -38,6 +38,11 @@ const refusals = {
     'The seller changed the price. Check the new total before you pay.',
     'ผู้ขายเปลี่ยนราคา กรุณาตรวจยอดใหม่ก่อนชำระ',
   ),
+  LISTING_CHANGED: refusal(
+    409,
+    'The seller has just edited this listing. Read it again before you pay.',
+    'ผู้ขายเพิ่งแก้ไขประกาศนี้ กรุณาอ่านอีกครั้งก่อนชำระ',
+  ),
   LISTING_HAS_ORDER: refusal(
     409,
     'This listing has an open order, so it cannot be changed or deleted.',

@@ -1,9 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { auth } from '@/services';
+import { eraseDrafts } from './drafts';
 import { reads } from './reads';
 
 export const useSubject = (): string | null => useSyncExternalStore(auth.onChange, auth.subject);
+
+export async function signOut(): Promise<void> {
+  await auth.signOut();
+  eraseDrafts();
+}
 
 export const useMeQuery = () => useQuery({ ...reads.me(), enabled: useSubject() !== null });
 

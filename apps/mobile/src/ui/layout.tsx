@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Heading, Text } from './text';
-import { GUTTER, radius, useColors, useIsWide } from './theme';
+import { GUTTER, radius, useColors, useIsCramped, useIsWide } from './theme';
 
 interface BoxProps extends ViewProps {
   gap?: number;
@@ -48,14 +48,24 @@ export function Split({ main, aside }: { main: ReactNode; aside: ReactNode }) {
 }
 
 export function Fact({ label, value, strong }: { label: string; value: string; strong?: boolean }) {
+  const isCramped = useIsCramped();
+  const Frame = isCramped ? Column : Row;
   return (
-    <Row top gap={16}>
-      <Text variant={strong ? 'heading' : 'body'} color={strong ? 'text' : 'muted'} style={{ maxWidth: '60%' }}>
+    <Frame gap={isCramped ? 0 : 16} style={{ alignItems: 'flex-start' }}>
+      <Text
+        variant={strong ? 'heading' : 'body'}
+        color={strong ? 'text' : 'muted'}
+        style={!isCramped && { maxWidth: '60%' }}
+      >
         {label}
       </Text>
-      <Text variant={strong ? 'heading' : 'body'} grow selectable style={{ textAlign: 'right' }}>
+      <Text
+        variant={strong ? 'heading' : 'body'}
+        selectable
+        style={isCramped ? { maxWidth: '100%' } : { flex: 1, textAlign: 'right' }}
+      >
         {value}
       </Text>
-    </Row>
+    </Frame>
   );
 }

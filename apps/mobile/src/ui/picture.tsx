@@ -7,7 +7,7 @@ import { radius, useColors } from './theme';
 /** Turns a stored photo URL into one that can be loaded. */
 export const PhotoSource = createContext((url: string) => url);
 
-interface PictureProps extends Pick<ImageProps, 'style' | 'contentFit'> {
+interface PictureProps extends Pick<ImageProps, 'style' | 'contentFit' | 'onError'> {
   url: string;
   /** A ThumbHash, shown as a blur until the photo has loaded. */
   placeholder?: string;
@@ -15,7 +15,7 @@ interface PictureProps extends Pick<ImageProps, 'style' | 'contentFit'> {
   label?: string;
 }
 
-export function Picture({ url, placeholder, label = '', contentFit = 'cover', style }: PictureProps) {
+export function Picture({ url, placeholder, label = '', contentFit = 'cover', style, onError }: PictureProps) {
   const uri = use(PhotoSource)(url);
   return (
     <Image
@@ -23,6 +23,7 @@ export function Picture({ url, placeholder, label = '', contentFit = 'cover', st
       placeholder={placeholder ? { thumbhash: placeholder } : undefined}
       placeholderContentFit={contentFit}
       contentFit={contentFit}
+      onError={onError}
       accessibilityLabel={label}
       alt={label}
       style={[{ backgroundColor: useColors().neutralTint }, style]}

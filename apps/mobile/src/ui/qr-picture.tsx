@@ -1,14 +1,16 @@
 import { formatExactBaht } from '@tackle/core';
 import { type Ref, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useText } from '@/i18n';
 import { savePicture } from '@/platform/save-picture';
 import { Text } from './text';
-import { lightColors, radius } from './theme';
+import { GUTTER, lightColors, radius, useIsCramped } from './theme';
 import { toast } from './toast';
 
-const QR_SIZE = 208;
+const WIDEST_QR = 252;
+// Scanners need a blank margin of four modules on each side.
+const MARGIN_SHARE = 0.088;
 
 interface QrPictureProps {
   ref: Ref<View>;
@@ -24,6 +26,8 @@ interface QrPictureProps {
 export function QrPicture({ ref, payload, amountSatang, heading, subject, details, warning }: QrPictureProps) {
   const { t } = useText();
   const amount = formatExactBaht(amountSatang);
+  const side = Math.min(WIDEST_QR, useWindowDimensions().width - 2 * (GUTTER + 1));
+  const margin = Math.round(side * MARGIN_SHARE);
   return (
     <View style={styles.frame}>
       <View ref={ref} collapsable={false} style={styles.card}>
@@ -32,11 +36,11 @@ export function QrPicture({ ref, payload, amountSatang, heading, subject, detail
             {heading}
           </Text>
         </View>
-        <View role="img" aria-label={t('checkout.qrLabel', { amount })} style={styles.qr}>
-          <QRCode value={payload} size={QR_SIZE} ecl="M" />
+        <View role="img" aria-label={t('checkout.qrLabel', { amount })} style={[styles.qr, { padding: margin }]}>
+          <QRCode value={payload} size={side - 2 * margin} ecl="M" />
         </View>
         <View style={styles.words}>
-          <Text variant="display" centered style={styles.ink}>
+          <Text variant={useIsCramped() ? 'heading' : 'display'} centered style={styles.ink}>
             {amount}
           </Text>
           <Text variant="label" centered style={styles.ink}>
@@ -80,8 +84,7 @@ const styles = StyleSheet.create({
   },
   card: { backgroundColor: lightColors.surface },
   band: { backgroundColor: lightColors.brand, padding: 6 },
-  // Scanners need a blank margin of four modules.
-  qr: { alignSelf: 'center', padding: 22, marginBottom: -6 },
+  qr: { alignSelf: 'center', marginBottom: -6 },
   words: { paddingHorizontal: 16, paddingBottom: 12 },
   ink: { color: lightColors.text },
   muted: { color: lightColors.muted },

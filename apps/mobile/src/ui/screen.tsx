@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '@/i18n';
 import { setDocument } from '@/platform/document';
-import { KeyboardAwareScrollView } from '@/platform/keyboard';
+import { KeyboardAwareScrollView, KeyboardStickyView } from '@/platform/keyboard';
 import { IconButton } from './button';
 import { ChevronLeft } from './icons';
 import { Column, Row } from './layout';
@@ -81,7 +81,12 @@ export function Body({
 }) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAwareScrollView bottomOffset={96} keyboardShouldPersistTaps="handled" style={styles.fill}>
+    <KeyboardAwareScrollView
+      bottomOffset={96}
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+      style={styles.fill}
+    >
       <Column style={[centeredColumn(width), { padding: flush ? 0 : GUTTER, paddingBottom: bottom + 24 }]}>
         {children}
       </Column>
@@ -89,18 +94,19 @@ export function Body({
   );
 }
 
-/** Holds a screen's main action within reach of the thumb. */
+/** Holds a screen's main action within reach of the thumb, and above the keyboard. */
 export function BottomBar({ children }: { children: ReactNode }) {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
       style={{ backgroundColor: colors.surface, borderColor: colors.line, borderTopWidth: 1, paddingBottom: bottom }}
     >
       <Column gap={8} style={[centeredColumn('narrow'), styles.bottomBar]}>
         {children}
       </Column>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -32,7 +32,7 @@ export function StarPicker({
 }) {
   const { t } = useText();
   return (
-    <Row gap={0} role="radiogroup" aria-label={label}>
+    <Row gap={0} wrap role="radiogroup" aria-label={label}>
       {SCALE.map((step) => (
         <Touch
           key={step}

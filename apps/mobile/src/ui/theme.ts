@@ -66,6 +66,7 @@ export const TOUCH_SIZE = 44;
 export const GUTTER = 16;
 export const contentWidths = { narrow: 680, wide: 1160 };
 const WIDE_FROM = 900;
+const CRAMPED_BELOW = 280;
 
 export function useColors(): Record<ColorName, string> {
   const appearance = usePreferences((preferences) => preferences.appearance);
@@ -74,6 +75,12 @@ export function useColors(): Record<ColorName, string> {
 }
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= WIDE_FROM;
+
+/** A zoomed page, or large text on a small phone: what is usually side by side is stacked. */
+export function useIsCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < CRAMPED_BELOW;
+}
 
 export function useReducedMotion(): boolean {
   const [reduced, setReduced] = useState(true);

@@ -89,6 +89,7 @@ export type Tables = {
       photos: Json<StoredPhoto[]>;
       priceSatang: number;
       shippingSatang: number;
+      version: Generated<number>;
       visibility: Visibility;
       /** The unit that the product's card leads to. */
       shownListingId: string;

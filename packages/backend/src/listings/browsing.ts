@@ -98,7 +98,7 @@ export async function getListing(
       .selectFrom('listings')
       .innerJoin('products', 'products.id', 'listings.productId')
       .innerJoin('users', 'users.id', 'products.sellerId')
-      .select([...cardColumns, 'products.description'])
+      .select([...cardColumns, 'products.description', 'products.version'])
       .where('listings.id', '=', id)
       .$if(!evenIfDeleted, (query) => query.where('products.deletedAt', 'is', null))
       .executeTakeFirst(),
@@ -107,6 +107,7 @@ export async function getListing(
   return {
     ...cardView(backend, row),
     sellerId: row.personId,
+    version: row.version,
     description: row.description,
     photos,
     photoUrls: photos.map((photo) => photo.url),

@@ -71,7 +71,7 @@ export async function editListing(
   const photos = photoUrls && (await listingPhotos(tx, sellerId, photoUrls));
   const product = await tx.db
     .updateTable('products')
-    .set({ ...fields, photos: photos ? toJson(photos) : unit.product.photos })
+    .set({ ...fields, photos: photos ? toJson(photos) : unit.product.photos, version: unit.product.version + 1 })
     .where('id', '=', unit.product.id)
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -116,6 +116,7 @@ export async function placeOrder(tx: Tx, buyerId: string, request: OrderRequest)
   const product = await reserveUnit(tx, listingId, buyerId);
   const totalSatang = product.priceSatang + product.shippingSatang;
   if (totalSatang !== expectedTotalSatang) throw new Refusal('PRICE_CHANGED', { totalSatang });
+  if (product.version !== (request.expectedVersion ?? product.version)) throw new Refusal('LISTING_CHANGED');
   await refuseHoarding(tx, buyerId, listingId);
   return openOrder(tx, { listingId, product }, { buyerId, shipAddress }, buyerId);
 }

@@ -51,6 +51,8 @@ export type ListingCard = InferType<typeof cardView>;
 
 const listingView = cardView.shape({
   sellerId: is.text,
+  /** Grows with every edit. */
+  version: is.integer,
   description: is.text,
   photoUrls: is.list(is.text),
   photos: is.list(photoView),

@@ -2,7 +2,7 @@ import { type InferType, object } from 'yup';
 import { categories, conditions, orderStates, parties, payoutStates, transferFlags } from '../enums';
 import { limits } from '../limits';
 import { moveNames } from '../orders/moves';
-import { choice, code, id, line, paging, photoUrl, problem, satang } from '../validation/fields';
+import { choice, code, id, integer, line, paging, photoUrl, problem, satang } from '../validation/fields';
 import { personView } from './accounts';
 import { shipAddress } from './addresses';
 import { photoView } from './media';
@@ -12,6 +12,8 @@ import { byId, is, pageOf, route } from './route';
 export const orderRequest = object({
   listingId: id().required(),
   expectedTotalSatang: satang().required(),
+  /** The listing's `version` that the buyer read. */
+  expectedVersion: integer(),
   shipAddress: shipAddress.required(),
 });
 export type OrderRequest = InferType<typeof orderRequest>;

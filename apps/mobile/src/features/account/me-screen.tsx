@@ -1,12 +1,11 @@
 import { languages, type Me } from '@tackle/core';
 import { Fragment } from 'react';
-import { useStaffCounts } from '@/data/account';
+import { signOut, useStaffCounts } from '@/data/account';
 import { PAYOUT_SETTINGS, PayoutPrompt } from '@/features/money/payout-prompt';
 import { NotificationBell } from '@/features/notifications/bell';
 import { PersonSummary } from '@/features/storefront/person-summary';
 import { useText } from '@/i18n';
 import { appearances, usePreferences } from '@/platform/preferences';
-import { auth } from '@/services';
 import { CountBadge } from '@/ui/badge';
 import { ChipGroup } from '@/ui/choices';
 import { ConfirmButton } from '@/ui/confirm-button';
@@ -78,12 +77,12 @@ function Settings() {
 
 export function MeScreen() {
   const { t } = useText();
-  const signOut = {
+  const question = {
     title: t('account.signOutQuestion'),
     consequence: t('account.signOutConsequence'),
     confirmLabel: t('account.signOut'),
     destructive: true,
-    onConfirm: auth.signOut,
+    onConfirm: signOut,
   };
   return (
     <Screen title={t('nav.me')} actions={<NotificationBell />}>
@@ -96,7 +95,7 @@ export function MeScreen() {
             <PayoutPrompt />
             <Menu me={me} />
             <Settings />
-            <ConfirmButton icon={LogOut} label={t('account.signOut')} question={signOut} />
+            <ConfirmButton icon={LogOut} label={t('account.signOut')} question={question} />
           </Body>
         )}
       </WithAccount>

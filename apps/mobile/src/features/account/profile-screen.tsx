@@ -41,7 +41,7 @@ function ProfileForm({ me }: { me: Me }) {
 
   return (
     <Body>
-      {form.wasRestored && <RestoredNotice onDiscard={() => form.dropDraft(saved)} />}
+      {form.wasRestored && <RestoredNotice onDiscard={form.startOver} />}
       <Card>
         <ContactFields form={form} />
         <TextField form={form} name="bio" label={t('account.bio')} multiline />

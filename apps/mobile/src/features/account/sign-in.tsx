@@ -27,6 +27,8 @@ export function SignIn({ alternative }: { alternative?: ReactNode }) {
 
   return (
     <ScrollView
+      // The sheet is a child, and its first tap would otherwise only close the keyboard.
+      keyboardShouldPersistTaps="handled"
       style={{ backgroundColor: colors.brand }}
       contentContainerStyle={[styles.page, { paddingBottom: bottom + 12 }]}
     >

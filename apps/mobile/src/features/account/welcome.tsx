@@ -1,7 +1,8 @@
 import { DAY_MS, limits, profileRequest } from '@tackle/core';
+import { signOut } from '@/data/account';
 import { change } from '@/data/query-client';
 import { useText } from '@/i18n';
-import { api, auth } from '@/services';
+import { api } from '@/services';
 import { Button } from '@/ui/button';
 import { CheckField, FormError } from '@/ui/form/fields';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
@@ -37,7 +38,7 @@ export function Welcome() {
         label={t('account.start')}
         onPress={form.submit((profile) => change(api.accounts.update(profile)))}
       />
-      <Button kind="quiet" label={t('account.signOut')} onPress={auth.signOut} />
+      <Button kind="quiet" label={t('account.signOut')} onPress={signOut} />
     </Body>
   );
 }

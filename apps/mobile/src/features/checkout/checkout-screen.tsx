@@ -33,6 +33,18 @@ import { useIsWide } from '@/ui/theme';
 import { AddressFields, addressValuesOf } from './address-fields';
 import { HoursNotice } from './hours-notice';
 
+const SHOWN_BY_LISTING = ['ITEM_RESERVED', 'PRICE_CHANGED', 'LISTING_CHANGED'] as const;
+
+const totalOf = (listing: Listing) => listing.priceSatang + listing.shippingSatang;
+const wordsOf = ({ title, description, category, brand, condition, photoUrls }: Listing) =>
+  JSON.stringify([title, description, category, brand, condition, photoUrls]);
+
+/** A new price is on this screen. Anything else has to be read on the listing, so Pay waits for that. */
+function editSince(before: Listing, now: Listing) {
+  if (wordsOf(before) !== wordsOf(now)) return 'LISTING_CHANGED';
+  return totalOf(before) === totalOf(now) ? undefined : 'PRICE_CHANGED';
+}
+
 function obstacleTo({ sellerId, status, openOrderId }: Listing, me: Me) {
   if (sellerId === me.id) return 'OWN_LISTING';
   if (status === 'active' || openOrderId) return undefined;
@@ -42,20 +54,26 @@ function obstacleTo({ sellerId, status, openOrderId }: Listing, me: Me) {
 function Checkout({ listing, me }: { listing: Listing; me: Me }) {
   const { t, language } = useText();
   const isWide = useIsWide();
-  const totalSatang = listing.priceSatang + listing.shippingSatang;
-  const [firstTotalSatang] = useState(totalSatang);
+  const totalSatang = totalOf(listing);
+  const [firstSeen] = useState(listing);
+  const edit = editSince(firstSeen, listing);
   const form = useDraftForm('address', { schema: shipAddress, initial: addressValuesOf(me) });
 
   const pay = form.submit(async (address) => {
     try {
       const order = await change(
-        api.orders.create({ listingId: listing.id, expectedTotalSatang: totalSatang, shipAddress: address }),
+        api.orders.create({
+          listingId: listing.id,
+          expectedTotalSatang: totalSatang,
+          expectedVersion: listing.version,
+          shipAddress: address,
+        }),
       );
       form.dropDraft();
       router.replace(`/orders/${order.id}/pay`);
     } catch (error) {
       // The listing has been read again by now, and the notices below say the same.
-      if (!isRefusal(error, 'ITEM_RESERVED') && !isRefusal(error, 'PRICE_CHANGED')) throw error;
+      if (!SHOWN_BY_LISTING.some((code) => isRefusal(error, code))) throw error;
     }
   });
 
@@ -63,15 +81,19 @@ function Checkout({ listing, me }: { listing: Listing; me: Me }) {
   const action = (
     <>
       {obstacle && <Notice tone="danger" text={describeRefusal(obstacle, language)} />}
-      {!obstacle && totalSatang !== firstTotalSatang && (
-        <Notice tone="danger" text={describeRefusal('PRICE_CHANGED', language)} />
+      {!obstacle && edit && (
+        <Notice tone="danger" text={describeRefusal(edit, language)}>
+          {edit === 'LISTING_CHANGED' && (
+            <Button label={t('checkout.reviewListing')} onPress={() => router.dismissTo(`/listings/${listing.id}`)} />
+          )}
+        </Notice>
       )}
       <FormError form={form} />
       <Button
         kind="main"
         label={t('checkout.pay', { amount: formatExactBaht(totalSatang) })}
         onPress={pay}
-        disabled={obstacle !== undefined}
+        disabled={obstacle !== undefined || edit === 'LISTING_CHANGED'}
       />
     </>
   );
@@ -80,7 +102,7 @@ function Checkout({ listing, me }: { listing: Listing; me: Me }) {
       <Card>
         <ItemRow item={listing}>
           <Text variant="caption" color="muted">
-            {listing.seller.displayName}
+            {t(`listing.conditions.${listing.condition}`)} · {listing.seller.displayName}
           </Text>
         </ItemRow>
         <Divider />

@@ -1,5 +1,6 @@
 import { formatExactBaht, type Order } from '@tackle/core';
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { ClaimPayment, isClaimOpen } from '@/features/orders/payment-claim';
 import { StrayTransfers } from '@/features/orders/stray-transfers';
 import { useText } from '@/i18n';
@@ -65,5 +66,16 @@ export function Outcome({ order }: { order: Order }) {
       </Empty>
       <StrayTransfers order={order} />
     </Body>
+  );
+}
+
+/** The countdown has ended, but only the server knows whether the order expired or was paid meanwhile. */
+export function Checking({ check }: { check(): Promise<unknown> }) {
+  const { t } = useText();
+  useEffect(() => void check(), [check]);
+  return (
+    <Empty icon={Clock} title={t('checkout.checking')} text={t('checkout.checkingText')}>
+      <Button label={t('common.retry')} onPress={() => check()} />
+    </Empty>
   );
 }

@@ -22,7 +22,7 @@ import { Body, BottomBar, Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Icon, Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
-import { Claimed, Outcome } from './pay-outcomes';
+import { Checking, Claimed, Outcome } from './pay-outcomes';
 import { QrCard } from './qr-card';
 
 const steps = ['save', 'scan', 'return'] as const;
@@ -106,7 +106,8 @@ function PayOrder({ id }: { id: string }) {
         const remainingMs = order.expiresAt - order.serverTime - sinceReadMs;
         if (order.viewerRole !== 'buyer' || (order.paidAt !== null && order.state !== 'paid'))
           return <Redirect href={`/orders/${id}`} />;
-        if (order.state !== 'awaiting_payment' || remainingMs <= 0) return <Outcome order={order} />;
+        if (order.state !== 'awaiting_payment') return <Outcome order={order} />;
+        if (remainingMs <= 0) return <Checking check={query.refetch} />;
         if (isClaimOpen(order) && !wantsQr) return <Claimed order={order} onShowQr={() => setWantsQr(true)} />;
         return (
           <Loaded query={site}>{(data) => <Payment order={order} site={data} remainingMs={remainingMs} />}</Loaded>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Column } from '@/ui/layout';
 import { Thumbnail } from '@/ui/picture';
 import { Text } from '@/ui/text';
+import { useIsCramped } from '@/ui/theme';
 import { Touch } from '@/ui/touch';
 
 /** An item's photo beside its title, as listings and orders show it. */
@@ -16,11 +17,12 @@ export function ItemRow({
   href?: Href;
   children: ReactNode;
 }) {
+  const isCramped = useIsCramped();
   const Frame = href ? Touch : Column;
   return (
-    <Frame {...(href && { href })} style={{ flexDirection: 'row', gap: 12 }}>
+    <Frame {...(href && { href })} style={{ flexDirection: isCramped ? 'column' : 'row', gap: 12 }}>
       <Thumbnail photo={item.photo} />
-      <Column gap={2} grow>
+      <Column gap={2} grow={!isCramped}>
         <Text numberOfLines={2}>{item.title}</Text>
         {children}
       </Column>

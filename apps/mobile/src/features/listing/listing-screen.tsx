@@ -1,4 +1,4 @@
-import { formatBaht, type Listing } from '@tackle/core';
+import { DAY_MS, formatBaht, type Listing, limits } from '@tackle/core';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useMe } from '@/data/account';
@@ -74,7 +74,7 @@ function Summary({ listing }: { listing: Listing }) {
       {isMine && (status === 'active' || status === 'removed') ? (
         <Button icon={Pencil} label={t('selling.edit')} href={`/listings/${listing.id}/edit`} />
       ) : (
-        <Notice icon={ShieldCheck} text={t('listing.protection')} />
+        <Notice icon={ShieldCheck} text={t('listing.protection', { days: limits.confirmWithinMs / DAY_MS })} />
       )}
     </Column>
   );

@@ -16,8 +16,6 @@ export function ShipForm({ order }: { order: Order }) {
     schema: shipmentRequest,
     initial: { courier: '', trackingNo: '', shipProofUrl: [] as string[] },
     toRequest: (typed) => ({ ...typed, shipProofUrl: uploadedUrls(typed.shipProofUrl)[0] }),
-    // A private photo's link would have expired by the time the draft is opened.
-    unsaved: ['shipProofUrl'],
   });
   const ship = form.submit(async (shipment) => {
     await change(api.orders.ship({ id: order.id, ...shipment }));

@@ -1,8 +1,9 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '@/i18n';
 import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';
-import { ArrowLeft, RotateCw, TriangleAlert, X } from '@/ui/icons';
+import { ArrowLeft, CircleCheck, RotateCw, TriangleAlert, X } from '@/ui/icons';
 import { Picture } from '@/ui/picture';
 import { Icon } from '@/ui/text';
 import { radius, useColors } from '@/ui/theme';
@@ -26,14 +27,29 @@ export function PhotoTile({ slot, upload, nth, isCover, onRemove, onRetry, onMov
   const colors = useColors();
   const pending = isPending(slot);
   const url = upload?.localUri ?? (pending ? undefined : slot);
+  const label = t('photos.photo', { nth });
+  // A private photo's link expires in a draft, and a browser cannot draw HEIC. The upload is good all the same.
+  const [unseenUrl, setUnseenUrl] = useState<string>();
+  const isUnseen = url !== undefined && url === unseenUrl;
   const corners = [
-    { icon: X, label: t('photos.remove', { nth }), onPress: onRemove, place: styles.topRight },
-    { icon: ArrowLeft, label: t('photos.moveEarlier', { nth }), onPress: onMoveEarlier, place: styles.bottomLeft },
+    { icon: X, action: t('photos.remove', { nth }), onPress: onRemove, place: styles.topRight },
+    { icon: ArrowLeft, action: t('photos.moveEarlier', { nth }), onPress: onMoveEarlier, place: styles.bottomLeft },
   ];
 
   return (
     <View style={styles.tile}>
-      {url && <Picture url={url} label={t('photos.photo', { nth })} style={StyleSheet.absoluteFill} />}
+      {url && !isUnseen && (
+        <Picture url={url} label={label} style={StyleSheet.absoluteFill} onError={() => setUnseenUrl(url)} />
+      )}
+      {isUnseen && !pending && (
+        <View
+          role="img"
+          aria-label={label}
+          style={[StyleSheet.absoluteFill, styles.veil, { backgroundColor: colors.successTint }]}
+        >
+          <Icon icon={CircleCheck} color="success" size={28} />
+        </View>
+      )}
       {pending && (
         <View style={[StyleSheet.absoluteFill, styles.veil, { backgroundColor: colors.scrim }]}>
           {!upload ? (
@@ -69,9 +85,9 @@ export function PhotoTile({ slot, upload, nth, isCover, onRemove, onRetry, onMov
         </View>
       )}
       {corners.map(
-        ({ icon, label, onPress, place }) =>
+        ({ icon, action, onPress, place }) =>
           onPress && (
-            <Touch key={label} aria-label={label} onPress={onPress} style={[styles.corner, place]}>
+            <Touch key={action} aria-label={action} onPress={onPress} style={[styles.corner, place]}>
               <View style={[styles.knob, { backgroundColor: colors.scrim }]}>
                 <Icon icon={icon} color="onBrand" size={16} />
               </View>

@@ -70,7 +70,7 @@ export function ListingForm({ listing, save, onSaved, children }: ListingFormPro
 
   return (
     <Body>
-      {form.wasRestored && <RestoredNotice onDiscard={() => form.dropDraft(valuesOf(listing))} />}
+      {form.wasRestored && <RestoredNotice onDiscard={form.startOver} />}
       <Card>
         <PhotoField
           form={form}

@@ -8,7 +8,7 @@ import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMe, useSubject } from '@/data/account';
-import { drafts, eraseDrafts } from '@/data/drafts';
+import { drafts, handDraftsTo } from '@/data/drafts';
 import { useLiveUpdates } from '@/data/live';
 import { queryClient } from '@/data/query-client';
 import { useAnnouncer } from '@/features/notifications/wording';
@@ -24,22 +24,27 @@ import { TopBar } from './top-bar';
 
 void SplashScreen.preventAutoHideAsync();
 
+async function restoreAccount() {
+  await drafts.persist.rehydrate();
+  // Before anything renders for the account.
+  auth.onChange(() => handDraftsTo(auth.subject()));
+  await auth.restore();
+}
+
 // The app can run without any one of these, so none may keep it from starting.
 const prepare = () =>
   Promise.allSettled([
     loadFonts({ [fonts.regular]: NotoSansThai_400Regular, [fonts.strong]: NotoSansThai_600SemiBold }),
     usePreferences.persist.rehydrate(),
-    drafts.persist.rehydrate(),
-    auth.restore(),
+    restoreAccount(),
   ]);
 
-/** Nothing that one account loaded or typed may show to the next. */
+/** Nothing that one account loaded may show to the next. */
 function useAccountIsolation(subject: string | null) {
   const previous = useRef(subject);
   useEffect(() => {
     if (previous.current === subject) return;
     previous.current = subject;
-    eraseDrafts();
     dismissToast();
     closeQuestion();
     void queryClient.resetQueries();

@@ -6,6 +6,7 @@ import { Column, Row } from '@/ui/layout';
 import { Avatar } from '@/ui/picture';
 import { Rating } from '@/ui/stars';
 import { Icon, Text } from '@/ui/text';
+import { useIsCramped } from '@/ui/theme';
 
 export function Shield({ person }: { person: Person }) {
   const { t } = useText();
@@ -18,10 +19,12 @@ export function Shield({ person }: { person: Person }) {
 }
 
 export function PersonSummary({ person, large }: { person: Person; large?: boolean }) {
+  const isCramped = useIsCramped();
+  const Frame = isCramped ? Column : Row;
   return (
-    <Row gap={12}>
+    <Frame gap={12}>
       <Avatar person={person} size={large ? 64 : 44} />
-      <Column gap={0} grow>
+      <Column gap={0} grow={!isCramped}>
         <Row gap={4}>
           <Text variant={large ? 'title' : 'strong'} style={{ flexShrink: 1 }}>
             {person.displayName}
@@ -30,6 +33,6 @@ export function PersonSummary({ person, large }: { person: Person; large?: boole
         </Row>
         <Rating {...person} />
       </Column>
-    </Row>
+    </Frame>
   );
 }

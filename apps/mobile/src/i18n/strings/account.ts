@@ -1,9 +1,9 @@
 export const account = {
   tagline: { en: 'Buy and sell fishing gear, protected from start to finish', th: 'ซื้อขายอุปกรณ์ตกปลา อุ่นใจทุกออเดอร์' },
   promise: {
-    pay: { en: 'Pay by PromptPay. We hold the money.', th: 'จ่ายด้วยพร้อมเพย์ เราถือเงินไว้ให้' },
+    pay: { en: 'Pay by PromptPay. We hold the money.', th: 'จ่ายด้วยพร้อมเพย์ เราพักเงินไว้ให้' },
     ship: { en: 'The seller ships, with proof and tracking.', th: 'ผู้ขายส่งของพร้อมหลักฐานและเลขพัสดุ' },
-    confirm: { en: 'The seller is paid once it reaches you.', th: 'ผู้ขายได้เงินเมื่อของถึงมือคุณ' },
+    confirm: { en: 'Check your gear, then release the money.', th: 'ตรวจของแล้วกดยืนยัน เราจึงโอนให้ผู้ขาย' },
   },
   signIn: { en: 'Sign in', th: 'เข้าสู่ระบบ' },
   lookAround: { en: 'Look around first', th: 'ขอดูสินค้าก่อน' },

@@ -13,7 +13,7 @@ export const books = {
   account: {
     bank: { en: 'Bank', th: 'ธนาคาร' },
     unmatched: { en: 'Unmatched', th: 'รอจับคู่' },
-    escrow: { en: 'Escrow', th: 'ถือไว้ให้คำสั่งซื้อ' },
+    escrow: { en: 'Escrow', th: 'พักไว้ให้คำสั่งซื้อ' },
     payouts_owed: { en: 'Payouts owed', th: 'ค้างจ่ายผู้ขาย' },
     refunds_owed: { en: 'Refunds owed', th: 'ค้างคืนผู้ซื้อ' },
     fees: { en: 'Operator’s balance', th: 'เงินของแพลตฟอร์ม' },
@@ -104,7 +104,7 @@ export const books = {
   sides: { en: 'Debit {{debit}} · Credit {{credit}}', th: 'เดบิต {{debit}} · เครดิต {{credit}}' },
   entry: {
     deposit: { en: 'Deposit', th: 'เงินเข้า' },
-    escrow: { en: 'Into escrow', th: 'ถือเงินไว้ให้คำสั่งซื้อ' },
+    escrow: { en: 'Into escrow', th: 'พักเงินไว้ให้คำสั่งซื้อ' },
     fee: { en: 'Platform fee', th: 'ค่าธรรมเนียม' },
     payout: { en: 'Payout owed', th: 'ตั้งยอดจ่ายผู้ขาย' },
     refund: { en: 'Refund owed', th: 'ตั้งยอดคืนผู้ซื้อ' },

@@ -10,7 +10,7 @@ export const checkout = {
   province: { en: 'Province', th: 'จังหวัด' },
   terms: {
     en: 'The item is yours for {{minutes}} minutes while you pay. We hold the money until you confirm receipt. Silence for {{days}} days after shipping counts as confirming.',
-    th: 'สินค้าจะถูกจองให้คุณ {{minutes}} นาทีเพื่อชำระเงิน เราถือเงินไว้จนกว่าคุณจะยืนยันรับสินค้า หากไม่ดำเนินการใด ๆ ภายใน {{days}} วันหลังจัดส่ง จะถือว่ายืนยันแล้ว',
+    th: 'สินค้าจะถูกจองให้คุณ {{minutes}} นาทีเพื่อชำระเงิน เราพักเงินไว้จนกว่าคุณจะยืนยันรับสินค้า หากไม่ดำเนินการใด ๆ ภายใน {{days}} วันหลังจัดส่ง จะถือว่ายืนยันแล้ว',
   },
   dailyLimit: {
     en: 'Many bank apps allow only {{amount}} a day. Check your transfer limit first: the total must be paid in one transfer.',
@@ -60,8 +60,14 @@ export const checkout = {
   simulate: { en: 'Simulate transfer', th: 'จำลองการโอนเงิน' },
   paidText: {
     en: 'We are holding your money. The seller has until {{time}} to ship.',
-    th: 'เราถือเงินของคุณไว้แล้ว ผู้ขายต้องจัดส่งภายใน {{time}}',
+    th: 'เราพักเงินของคุณไว้แล้ว ผู้ขายต้องจัดส่งภายใน {{time}}',
   },
+  checking: { en: 'Checking your payment', th: 'กำลังตรวจสอบการชำระเงิน' },
+  checkingText: {
+    en: 'The QR’s time is up. If you have paid, do not pay again.',
+    th: 'QR หมดเวลาแล้ว หากคุณโอนแล้ว ไม่ต้องโอนซ้ำ',
+  },
+  reviewListing: { en: 'Read the listing again', th: 'ดูประกาศอีกครั้ง' },
   expired: { en: 'The time to pay has run out', th: 'หมดเวลาชำระเงินแล้ว' },
   backToListing: { en: 'Back to the listing', th: 'กลับไปที่สินค้า' },
 } as const;

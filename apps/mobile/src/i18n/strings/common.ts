@@ -18,7 +18,7 @@ export const common = {
   browse: { en: 'Browse gear', th: 'เลือกดูสินค้า' },
   back: { en: 'Back', th: 'ย้อนกลับ' },
   close: { en: 'Close', th: 'ปิด' },
-  notNow: { en: 'Not now', th: 'ยังก่อน' },
+  notNow: { en: 'Not now', th: 'ไว้ก่อน' },
   save: { en: 'Save', th: 'บันทึก' },
   saved: { en: 'Saved', th: 'บันทึกแล้ว' },
   copied: { en: 'Copied', th: 'คัดลอกแล้ว' },

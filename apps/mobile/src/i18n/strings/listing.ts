@@ -20,7 +20,7 @@ export const listing = {
     active: { en: 'On sale', th: 'กำลังขาย' },
     reserved: { en: 'Reserved', th: 'จองแล้ว' },
     sold: { en: 'Sold', th: 'ขายแล้ว' },
-    removed: { en: 'Removed', th: 'ถอดขาย' },
+    removed: { en: 'Removed', th: 'ปิดการขาย' },
   },
   brand: { en: 'Brand', th: 'ยี่ห้อ' },
   brandSuggestions: { en: 'Suggestions', th: 'ตัวเลือกแนะนำ' },
@@ -29,10 +29,10 @@ export const listing = {
   plusShipping: { en: '+ {{amount}} shipping', th: '+ ค่าส่ง {{amount}}' },
   totalWithShipping: { en: 'Total with shipping', th: 'รวมค่าส่ง' },
   protection: {
-    en: 'Protected: we hold your money until the item reaches you.',
-    th: 'ซื้อแบบคุ้มครอง เราถือเงินไว้จนกว่าของจะถึงมือคุณ',
+    en: 'Protected: we hold your money until you confirm receipt, or {{days}} days after shipping.',
+    th: 'ซื้อแบบคุ้มครอง เราพักเงินไว้จนกว่าคุณยืนยันรับสินค้า หรือครบ {{days}} วันหลังจัดส่ง',
   },
-  reservedHint: { en: 'It comes back on sale if the buyer does not pay.', th: 'หากผู้จองไม่ชำระเงิน สินค้าจะกลับมาขายอีกครั้ง' },
+  reservedHint: { en: 'Another buyer has an open order for it.', th: 'มีผู้ซื้อรายอื่นสั่งซื้อสินค้านี้อยู่' },
   buy: { en: 'Buy', th: 'ซื้อเลย' },
   viewStorefront: { en: 'View storefront', th: 'ดูหน้าร้าน' },
 } as const;

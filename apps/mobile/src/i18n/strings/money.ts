@@ -49,7 +49,7 @@ export const money = {
   refundsOwed: { en: 'Refunds owed to you', th: 'เงินคืนที่รอโอน' },
   totalsNote: {
     en: 'Sales are counted after the fee. Money in escrow becomes yours when its order completes.',
-    th: 'ยอดขายแสดงหลังหักค่าธรรมเนียม เงินที่เราถือไว้จะเป็นของคุณเมื่อคำสั่งซื้อสำเร็จ',
+    th: 'ยอดขายแสดงหลังหักค่าธรรมเนียม เงินที่เราพักไว้จะเป็นของคุณเมื่อคำสั่งซื้อสำเร็จ',
   },
   history: { en: 'Payouts and refunds', th: 'รายการโอนและเงินคืน' },
   none: { en: 'Nothing yet', th: 'ยังไม่มีรายการ' },

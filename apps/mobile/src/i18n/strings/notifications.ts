@@ -9,7 +9,7 @@ export const notifications = {
     seller: { en: 'A buyer reserved your item. Do not ship yet.', th: 'มีคนจองสินค้าของคุณ อย่าเพิ่งจัดส่ง' },
   },
   order_pay: {
-    buyer: { en: 'We received your {{total}} and are holding it.', th: 'เราได้รับเงิน {{total}} และถือไว้ให้แล้ว' },
+    buyer: { en: 'We received your {{total}} and are holding it.', th: 'เราได้รับเงิน {{total}} และพักไว้ให้แล้ว' },
     seller: { en: 'The buyer paid {{total}}. Time to ship.', th: 'ผู้ซื้อชำระ {{total}} แล้ว จัดส่งได้เลย' },
   },
   order_expire: {
@@ -51,7 +51,7 @@ export const notifications = {
     seller: { en: 'A dispute was opened on your sale.', th: 'มีการเปิดข้อพิพาทในรายการขายของคุณ' },
   },
   order_release: {
-    buyer: { en: 'The dispute was decided for the seller.', th: 'ข้อพิพาทตัดสินให้ปล่อยเงินแก่ผู้ขาย' },
+    buyer: { en: 'The dispute was decided for the seller.', th: 'ข้อพิพาทตัดสินให้จ่ายเงินแก่ผู้ขาย' },
     seller: { en: 'The dispute was decided for you. Your payout is pending.', th: 'ข้อพิพาทตัดสินให้คุณ เงินรอโอนให้คุณ' },
   },
   order_refund: {

@@ -39,20 +39,20 @@ export const orders = {
   money: {
     awaiting_payment: {
       buyer: { en: 'We have not confirmed a payment yet.', th: 'เรายังไม่ได้ยืนยันยอดชำระ' },
-      seller: { en: 'The buyer has not paid yet.', th: 'ผู้ซื้อยังไม่ได้ชำระเงิน' },
+      seller: { en: 'No payment has been confirmed yet.', th: 'ยังไม่มียอดชำระที่ยืนยัน' },
     },
     held: {
       buyer: {
         en: 'We are holding your {{total}}. The seller has not been paid.',
-        th: 'เราถือเงิน {{total}} ของคุณไว้ ผู้ขายยังไม่ได้รับเงิน',
+        th: 'เราพักเงิน {{total}} ของคุณไว้ ผู้ขายยังไม่ได้รับเงิน',
       },
       seller: {
         en: 'We are holding the buyer’s {{total}} until the order completes.',
-        th: 'เราถือเงิน {{total}} ของผู้ซื้อไว้จนกว่าคำสั่งซื้อจะสำเร็จ',
+        th: 'เราพักเงิน {{total}} ของผู้ซื้อไว้จนกว่าคำสั่งซื้อจะสำเร็จ',
       },
     },
     completed: {
-      buyer: { en: 'Your {{total}} has been released to the seller.', th: 'เงิน {{total}} ถูกปล่อยให้ผู้ขายแล้ว' },
+      buyer: { en: 'Your {{total}} has been released to the seller.', th: 'อนุมัติจ่าย {{total}} ให้ผู้ขายแล้ว' },
       seller: { en: 'Your payout of {{payout}} is pending.', th: 'ยอด {{payout}} รอโอนให้คุณ' },
     },
     refunded: {
@@ -149,7 +149,7 @@ export const orders = {
     confirm: { en: 'Receipt confirmed', th: 'ยืนยันรับสินค้าแล้ว' },
     auto_complete: { en: 'Completed automatically', th: 'ยืนยันโดยอัตโนมัติ' },
     dispute: { en: 'Dispute opened', th: 'เปิดข้อพิพาท' },
-    release: { en: 'Decided for the seller', th: 'ตัดสินให้ปล่อยเงินแก่ผู้ขาย' },
+    release: { en: 'Decided for the seller', th: 'ตัดสินให้จ่ายเงินแก่ผู้ขาย' },
     refund: { en: 'Decided for the buyer', th: 'ตัดสินให้คืนเงินแก่ผู้ซื้อ' },
   },
   ahead: {
@@ -176,9 +176,9 @@ export const orders = {
   confirmQuestion: { en: 'Is the item here, and as described?', th: 'ได้รับสินค้าและตรงตามประกาศใช่ไหม' },
   confirmConsequence: {
     en: 'This is final. It releases your {{amount}} to the seller, and it cannot be refunded afterwards.',
-    th: 'การยืนยันถือเป็นที่สิ้นสุด เงิน {{amount}} จะถูกปล่อยให้ผู้ขาย และขอคืนไม่ได้อีก',
+    th: 'ยืนยันแล้วยกเลิกไม่ได้ เราจะโอนเงิน {{amount}} ให้ผู้ขาย และขอคืนไม่ได้อีก',
   },
-  confirmYes: { en: 'Yes, release the money', th: 'ใช่ ปล่อยเงินให้ผู้ขาย' },
+  confirmYes: { en: 'Yes, release the money', th: 'ใช่ โอนเงินให้ผู้ขาย' },
   cancel: {
     cancel_unpaid: { en: 'Cancel order', th: 'ยกเลิกคำสั่งซื้อ' },
     cancel_unshipped: { en: 'Cancel and get a refund', th: 'ยกเลิกและขอคืนเงิน' },

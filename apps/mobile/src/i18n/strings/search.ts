@@ -1,6 +1,6 @@
 export const search = {
   label: { en: 'Search', th: 'ค้นหา' },
-  placeholder: { en: 'Search rods, reels, lures…', th: 'ค้นหาคัน รอก เหยื่อ…' },
+  placeholder: { en: 'Search rods, reels, lures…', th: 'ค้นหาคันเบ็ด รอก เหยื่อ…' },
   clearText: { en: 'Clear search', th: 'ล้างคำค้น' },
   filters: { en: 'Filter & sort', th: 'ตัวกรอง' },
   all: { en: 'All', th: 'ทั้งหมด' },

@@ -60,7 +60,7 @@ export const transfers = {
   matchQuestion: { en: 'Match this transfer?', th: 'จับคู่รายการโอนนี้ไหม' },
   matchConsequence: {
     en: '{{amount}} goes into escrow for {{buyer}}, and the seller is told to ship. This cannot be undone.',
-    th: 'เงิน {{amount}} จะถูกถือไว้ในนามของ {{buyer}} และผู้ขายจะได้รับแจ้งให้จัดส่ง ย้อนกลับไม่ได้',
+    th: 'เงิน {{amount}} จะพักไว้ให้ {{buyer}} และผู้ขายจะได้รับแจ้งให้จัดส่ง ย้อนกลับไม่ได้',
   },
   matchYes: { en: 'Yes, mark the order paid', th: 'ใช่ ยืนยันว่าชำระแล้ว' },
   matched: { en: 'Matched. The order is paid.', th: 'จับคู่แล้ว คำสั่งซื้อชำระเรียบร้อย' },
@@ -89,7 +89,7 @@ export const transfers = {
   matchAllQuestion: { en: 'Match {{total}} transfers?', th: 'จับคู่ {{total}} รายการไหม' },
   matchAllConsequence: {
     en: 'Each has exactly one order that it can be for. {{amount}} goes into escrow, and the sellers are told to ship. This cannot be undone.',
-    th: 'แต่ละรายการตรงกับคำสั่งซื้อเดียวเท่านั้น เงินรวม {{amount}} จะถูกถือไว้ และผู้ขายจะได้รับแจ้งให้จัดส่ง ย้อนกลับไม่ได้',
+    th: 'แต่ละรายการตรงกับคำสั่งซื้อเดียวเท่านั้น เงินรวม {{amount}} จะพักไว้ในระบบ และผู้ขายจะได้รับแจ้งให้จัดส่ง ย้อนกลับไม่ได้',
   },
   matchAllYes: { en: 'Yes, match them all', th: 'ใช่ จับคู่ทั้งหมด' },
   matchedAll: { en: 'Matched {{matched}} of {{total}}.', th: 'จับคู่แล้ว {{matched}} จาก {{total}} รายการ' },

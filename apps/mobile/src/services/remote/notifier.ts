@@ -70,8 +70,8 @@ export const notifier: Notifier = {
     }
 
     open();
-    // Back from the bank app, there should be no wait for the next try.
-    const foreground = AppState.addEventListener('change', (state) => state === 'active' && !socket && open());
+    // Back from the bank app, the socket may look open and be dead. A new one also refetches what is on screen.
+    const foreground = AppState.addEventListener('change', (state) => state === 'active' && open());
 
     return {
       watch(wanted) {

@@ -1,11 +1,13 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 const DEFAULT_PORT = 3000;
 const REQUEST_TIMEOUT_MS = 20_000;
 
 // In development the server is taken to run beside Metro. A built web app is served by it.
 function nearbyServer(): string {
-  if (!__DEV__) return globalThis.location?.origin ?? '';
+  if (!__DEV__ && Platform.OS !== 'web') throw new Error('Set EXPO_PUBLIC_SERVER_URL when building the phone app.');
+  if (!__DEV__) return location.origin;
   const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? globalThis.location?.hostname;
   return `http://${host}:${DEFAULT_PORT}`;
 }

@@ -57,6 +57,7 @@ export function marketplaceSchema(engine: Engine): string[] {
       photos text not null,
       "priceSatang" bigint not null check ("priceSatang" > 0),
       "shippingSatang" bigint not null check ("shippingSatang" >= 0),
+      version bigint not null default 1,
       visibility text not null,
       "shownListingId" text not null,
       "deletedAt" bigint,

@@ -1,4 +1,5 @@
 import { parseBangkokTime, type Transfer, transferRequest } from '@tackle/core';
+import { useState } from 'react';
 import { useDraftForm } from '@/data/drafts';
 import { change } from '@/data/query-client';
 import { useText } from '@/i18n';
@@ -6,6 +7,7 @@ import { formatForTyping } from '@/i18n/dates';
 import { api } from '@/services';
 import { Button } from '@/ui/button';
 import { BahtField, FormError, TextField } from '@/ui/form/fields';
+import { RestoredNotice } from '@/ui/form/restored-notice';
 import { typedSatang } from '@/ui/form/use-schema-form';
 import { Sheet } from '@/ui/sheet';
 
@@ -17,11 +19,12 @@ export function TransferSheet({
   onClose(): void;
 }) {
   const { t, language } = useText();
+  const [openedAt] = useState(Date.now);
   const form = useDraftForm('transfer', {
     schema: transferRequest,
     initial: {
       amountSatang: '',
-      receivedAt: formatForTyping(Date.now(), language),
+      receivedAt: formatForTyping(openedAt, language),
       rawRef: '',
       payRef: '',
       senderRef: '',
@@ -47,6 +50,7 @@ export function TransferSheet({
   );
   return (
     <Sheet title={t('transfers.enter')} onClose={onClose} footer={footer}>
+      {form.wasRestored && <RestoredNotice onDiscard={form.startOver} />}
       <BahtField
         form={form}
         name="amountSatang"
