@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { limits, MINUTE_MS } from '@tackle/core';
 import { OperatorError, readSettings, serve } from '@tackle/server';
-import { prepareDemoFolder } from './folder';
+import { prepareDemoFolder, STATEMENT_FILE } from './folder';
 import { people } from './people';
 
 const FOLDER = 'data-demo';
@@ -21,8 +21,9 @@ async function run(): Promise<void> {
   for (const role of ['buyer', 'seller', 'admin'] as const) {
     console.log(`  username: ${people[role].username.padEnd(6)}  password: ${password}`);
   }
+  console.log(`\nThe admin can import ${FOLDER}/${STATEMENT_FILE}, the pretend bank account’s statement.`);
   const minutes = limits.payWithinMs / MINUTE_MS;
-  console.log(`\nUnpaid orders expire after ${minutes} minutes. To start afresh, stop the demo and delete ${FOLDER}.`);
+  console.log(`Unpaid orders expire after ${minutes} minutes. To start afresh, stop the demo and delete ${FOLDER}.`);
 }
 
 await run().catch((error: unknown) => {

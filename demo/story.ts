@@ -1,6 +1,8 @@
 import { DAY_MS, type Listing, MINUTE_MS, type Order } from '@tackle/core';
+import type { Movement } from '../testkit/statement-file';
 import type { ScriptedUser } from '../testkit/user';
 import { scatter } from './art/svg';
+import { backOfficeScenes, type Scene } from './back-office';
 import { catalogue, type ItemName } from './catalogue';
 import { addresses, type PersonName, shops } from './people';
 import { entriesOf } from './records';
@@ -19,11 +21,8 @@ export interface Stage {
 export interface Story {
   listings: Record<ItemName, Listing>;
   orders: Record<TradeName, Order>;
-}
-
-interface Scene {
-  agoMs: number;
-  play(now: number): Promise<unknown>;
+  /** Every movement of the pretend bank account. */
+  account: Movement[];
 }
 
 const SATANG_PER_BAHT = 100;
@@ -63,17 +62,19 @@ function tradeScenes({ users, parcelPhoto }: Stage, story: Story, name: TradeNam
     story.orders[name] = await buyer.api.orders.create({ listingId: id, expectedTotalSatang, shipAddress });
   }
 
-  const transfer = (amountSatang: number, payRef: string | null, receivedAt: number) =>
-    users.admin.api.payments.record({
-      amountSatang,
-      payRef,
-      receivedAt,
-      rawRef: withDigits('0160########BPM#####', seed),
-      senderRef: `${shipAddress.name} ${withDigits('xxx-x-x####-x', seed)}`,
-    });
+  const senderRef = `${shipAddress.name} ${withDigits('xxx-x-x####-x', seed)}`;
+  function transfer(amountSatang: number, payRef: string | null, receivedAt: number) {
+    story.account.push([receivedAt, amountSatang, `รับโอนจาก ${senderRef}`]);
+    const rawRef = withDigits('0160########BPM#####', seed);
+    return users.admin.api.payments.record({ amountSatang, payRef, receivedAt, rawRef, senderRef });
+  }
 
   const actions: Record<Step, (order: Order, now: number) => Promise<unknown>> = {
-    pay: ({ id }) => buyer.api.payments.simulate({ id }),
+    pay({ id, totalSatang }, now) {
+      story.account.push([now, totalSatang, `รับโอนจาก ${senderRef}`]);
+      return buyer.api.payments.simulate({ id });
+    },
+    claimPaid: ({ id }) => buyer.api.payments.claimPaid({ id }),
     transferWithoutReference: ({ totalSatang }, now) => transfer(totalSatang, null, now),
     transferShort: ({ itemSatang, payRef }, now) => transfer(itemSatang, payRef, now),
     transferLate: ({ totalSatang, payRef }, now) => transfer(totalSatang, payRef, now),
@@ -100,7 +101,7 @@ function tradeScenes({ users, parcelPhoto }: Stage, story: Story, name: TradeNam
 
 /** Plays every listing and trade in the order in which they happened. */
 export async function playStory(stage: Stage): Promise<Story> {
-  const story = { listings: {}, orders: {} } as Story;
+  const story = { listings: {}, orders: {}, account: [] as Movement[] } as Story;
   const catchUp: Scene = {
     agoMs: DAY_MS,
     play: () => Promise.all(Object.values(stage.users).map(({ api }) => api.notifications.markRead({}))),
@@ -108,6 +109,7 @@ export async function playStory(stage: Stage): Promise<Story> {
   const scenes = [
     ...entriesOf(catalogue).map(([name]) => listingScene(stage, story, name)),
     ...entriesOf(trades).flatMap(([name], index) => tradeScenes(stage, story, name, index)),
+    ...backOfficeScenes(stage.users, story.account),
     catchUp,
   ];
   for (const { agoMs, play } of scenes.sort((a, b) => b.agoMs - a.agoMs)) await play(await stage.travelTo(agoMs));

@@ -6,6 +6,7 @@ import type { BuyerName } from './people';
 export const stepDelaysMs = {
   transferWithoutReference: 2 * MINUTE_MS,
   transferShort: 3 * MINUTE_MS,
+  claimPaid: 4 * MINUTE_MS,
   pay: 6 * MINUTE_MS,
   cancelUnpaid: 9 * MINUTE_MS,
   transferLate: limits.payWithinMs + 12 * MINUTE_MS,
@@ -56,6 +57,7 @@ const staffQueue = {
   transferWithRival: trade('pondRegular', 'meiho', 4 * MINUTE_MS, 'transferWithoutReference'),
   rival: trade('beginner', 'meiho', 2 * HOUR_MS),
   transferShort: trade('beginner', 'nylon', 7 * MINUTE_MS, 'transferShort'),
+  paidInTime: trade('pondRegular', 'lureLot', 90 * MINUTE_MS, 'transferWithoutReference', 'claimPaid'),
   transferLate: trade('weekender', 'battle', 20 * HOUR_MS, 'transferLate'),
 };
 

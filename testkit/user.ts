@@ -9,6 +9,8 @@ import {
   type MediaPurpose,
   type Photo,
   refusalFromBody,
+  type StatementQuery,
+  type StatementResult,
 } from '@tackle/core';
 
 /** Someone who uses a running server over HTTP, for the tests, the demo and the benchmarks. */
@@ -17,6 +19,7 @@ export interface ScriptedUser extends Credentials {
   api: Api;
   accessToken(): Promise<string>;
   upload(purpose: MediaPurpose, bytes: Uint8Array): Promise<Photo>;
+  sendStatement(file: Uint8Array | string, query?: StatementQuery): Promise<StatementResult>;
 }
 
 export interface Server {
@@ -47,13 +50,24 @@ export async function connect(
   const headers = async () => ({ authorization: `Bearer ${await accessToken()}` });
   const api = createHttpClient(contract, server.url, { ...server.clientOptions, headers });
 
-  async function upload(purpose: MediaPurpose, bytes: Uint8Array) {
-    const address = `${server.url}${API_PREFIX}/media?purpose=${purpose}`;
-    const response = await fetch(address, { method: 'POST', headers: await headers(), body: bytes });
+  async function sendFile<Reply>(path: string, bytes: Uint8Array | string) {
+    const response = await fetch(server.url + API_PREFIX + path, {
+      method: 'POST',
+      headers: await headers(),
+      body: bytes,
+    });
     const body = await response.json();
     if (!response.ok) throw refusalFromBody(body);
-    return body as Photo;
+    return body as Reply;
   }
 
-  return { ...credentials, id: (await api.accounts.me({})).id, api, accessToken, upload };
+  return {
+    ...credentials,
+    id: (await api.accounts.me({})).id,
+    api,
+    accessToken,
+    upload: (purpose, bytes) => sendFile(`/media?purpose=${purpose}`, bytes),
+    sendStatement: (file, { dryRun = false, encoding = 'utf-8' } = {}) =>
+      sendFile(`/admin/statements?dryRun=${dryRun}&encoding=${encoding}`, file),
+  };
 }
