@@ -1,6 +1,6 @@
 import { formatExactBaht, type Order } from '@tackle/core';
 import { router } from 'expo-router';
-import { ClaimPayment, isClaimOpen } from '@/features/orders/payment-claim';
+import { ClaimButton, isClaimOpen, NotFoundNotice } from '@/features/orders/payment-claim';
 import { StrayTransfers } from '@/features/orders/stray-transfers';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/button';
@@ -55,7 +55,7 @@ export function Outcome({ order }: { order: Order }) {
         title={withdrawn ? t('orders.event.cancel_unpaid') : t('checkout.expired')}
         text={moneyArrived ? t('claim.nextStray') : t('orders.next.cancelled.buyer')}
       >
-        <ClaimPayment order={order} />
+        <ClaimButton order={order} />
         {!moneyArrived && (
           <Button
             label={t('checkout.backToListing')}
@@ -63,6 +63,7 @@ export function Outcome({ order }: { order: Order }) {
           />
         )}
       </Empty>
+      <NotFoundNotice order={order} />
       <StrayTransfers order={order} />
     </Body>
   );

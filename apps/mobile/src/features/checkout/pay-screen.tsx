@@ -7,7 +7,7 @@ import { reads } from '@/data/reads';
 import { useTicker } from '@/data/timing';
 import { WithAccount } from '@/features/account/with-account';
 import { CancelButton } from '@/features/orders/order-actions';
-import { ClaimPayment, isClaimOpen } from '@/features/orders/payment-claim';
+import { ClaimButton, isClaimOpen, NotFoundNotice } from '@/features/orders/payment-claim';
 import { StrayTransfers } from '@/features/orders/stray-transfers';
 import { useOrder } from '@/features/orders/use-order';
 import { useText } from '@/i18n';
@@ -46,10 +46,16 @@ function Payment({ order, site, remainingMs }: { order: Order; site: Site; remai
   const { t, date } = useText();
   const isWide = useIsWide();
   const { picture, saveQr } = useQrSaving(`promptpay-${order.payRef}`);
-  const save = <Button kind="main" icon={Download} label={t('checkout.saveQr')} onPress={saveQr} />;
+  const actions = (
+    <Row wrap>
+      <Button kind="main" icon={Download} label={t('checkout.saveQr')} onPress={saveQr} style={{ flexGrow: 2 }} />
+      <ClaimButton order={order} style={{ flexGrow: 1 }} />
+    </Row>
+  );
 
   const main = (
     <>
+      <NotFoundNotice order={order} />
       <StrayTransfers order={order} />
       <Countdown remainingMs={remainingMs} />
       <QrCard ref={picture} order={order} site={site} />
@@ -75,9 +81,8 @@ function Payment({ order, site, remainingMs }: { order: Order; site: Site; remai
             <Text grow>{t(`checkout.steps.${step}`)}</Text>
           </Row>
         ))}
-        {isWide && save}
+        {isWide && actions}
       </Card>
-      <ClaimPayment order={order} />
       <Notice
         text={`${t(site.hasBankFeed ? 'checkout.confirmedByBank' : 'checkout.confirmedByStaff')} ${t('checkout.afterPaying', { date: date(order.serverTime + limits.confirmWithinMs) })}`}
       />
@@ -89,7 +94,7 @@ function Payment({ order, site, remainingMs }: { order: Order; site: Site; remai
       <Body width="wide">
         <Split main={main} aside={aside} />
       </Body>
-      {!isWide && <BottomBar>{save}</BottomBar>}
+      {!isWide && <BottomBar>{actions}</BottomBar>}
     </>
   );
 }

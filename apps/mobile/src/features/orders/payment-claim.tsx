@@ -4,10 +4,9 @@ import { change } from '@/data/query-client';
 import { PhotoField, uploadedUrls } from '@/features/photos/photo-field';
 import { useText } from '@/i18n';
 import { api } from '@/services';
-import { Button } from '@/ui/button';
+import { Button, type ButtonProps } from '@/ui/button';
 import { FormError } from '@/ui/form/fields';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
-import { Check } from '@/ui/icons';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
@@ -43,17 +42,26 @@ function ClaimSheet({ order, onClose }: { order: Order; onClose(): void }) {
   );
 }
 
-/** "I have paid", and what staff answered if they found nothing. */
-export function ClaimPayment({ order }: { order: Order }) {
+/** What staff answered, if they found nothing. */
+export function NotFoundNotice({ order: { paymentClaim, paidAt } }: { order: Order }) {
+  const { t } = useText();
+  return paymentClaim?.state === 'not_found' && paidAt === null && <Notice tone="warning" text={t('claim.notFound')} />;
+}
+
+export function ClaimButton({ order, style }: { order: Order } & Pick<ButtonProps, 'style'>) {
   const { t } = useText();
   const [claiming, setClaiming] = useState(false);
-  const canClaim = order.canClaimPayment && !isClaimOpen(order);
+  const isAccountedFor = order.state === 'cancelled' && order.strayTransfers.length > 0;
   return (
     <>
-      {order.paymentClaim?.state === 'not_found' && order.paidAt === null && (
-        <Notice tone="warning" text={t('claim.notFound')} />
+      {order.canClaimPayment && !isClaimOpen(order) && (
+        <Button
+          kind={isAccountedFor ? 'quiet' : 'outline'}
+          label={t(isAccountedFor ? 'claim.paidAgain' : 'claim.havePaid')}
+          onPress={() => setClaiming(true)}
+          style={style}
+        />
       )}
-      {canClaim && <Button icon={Check} label={t('claim.havePaid')} onPress={() => setClaiming(true)} />}
       {claiming && <ClaimSheet order={order} onClose={() => setClaiming(false)} />}
     </>
   );

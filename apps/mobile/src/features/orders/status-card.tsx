@@ -8,7 +8,7 @@ import { BookOpen, Clock, type IconType, QrCode, ShieldCheck } from '@/ui/icons'
 import { Card, Column, Row } from '@/ui/layout';
 import { Heading, Icon, Text } from '@/ui/text';
 import { ConfirmReceivedButton } from './order-actions';
-import { ClaimPayment, isClaimOpen } from './payment-claim';
+import { ClaimButton, isClaimOpen, NotFoundNotice } from './payment-claim';
 
 function Answer({ icon, question, lines }: { icon: IconType; question: string; lines: string[] }) {
   return (
@@ -66,12 +66,13 @@ function PartyView({ order, role }: { order: Order; role: Party }) {
     <>
       <Answer icon={ShieldCheck} question={t('orders.whereIsMoney')} lines={money} />
       <Answer icon={Clock} question={t('orders.whatNext')} lines={[next]} />
+      <NotFoundNotice order={order} />
       {(awaitsPayout || owed.includes('needsMethod')) && <PayoutPrompt />}
       {owed.includes('failed') && <Button kind="solid" label={t('money.check')} href={PAYOUT_SETTINGS} />}
       {role === 'buyer' && state === 'awaiting_payment' && !isClaimOpen(order) && (
         <Button kind="main" icon={QrCode} label={t('orders.showQr')} href={`/orders/${order.id}/pay`} />
       )}
-      {role === 'buyer' && <ClaimPayment order={order} />}
+      {role === 'buyer' && <ClaimButton order={order} />}
     </>
   );
 }

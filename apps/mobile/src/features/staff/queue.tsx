@@ -7,9 +7,9 @@ import { Button, useFocusOnArrival } from '@/ui/button';
 import { ChevronLeft, ChevronRight } from '@/ui/icons';
 import { Row, useCardStyle } from '@/ui/layout';
 import { PagedList } from '@/ui/paged-list';
-import { Body, BottomBar } from '@/ui/screen';
+import { Body, BottomBar, centeredColumn } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { useColors, useIsWide } from '@/ui/theme';
+import { GUTTER, useColors, useIsWide } from '@/ui/theme';
 import { toast } from '@/ui/toast';
 import { Touch } from '@/ui/touch';
 import type { QueueState } from './use-queue';
@@ -70,12 +70,17 @@ export function QueueRow({ id, amountSatang, badge, summary, footnote, children 
   );
 }
 
+const WideBar = ({ children }: { children: ReactNode }) => (
+  <View style={[centeredColumn('narrow'), { padding: GUTTER }]}>{children}</View>
+);
+
 /** The open item. Its main `action` is always in the same place, whatever the length of the rest. */
 export function Detail({ action, children }: { action?: ReactNode; children: ReactNode }) {
+  const Bar = useIsWide() ? WideBar : BottomBar;
   return (
     <>
       <Body>{children}</Body>
-      {action ? <BottomBar>{action}</BottomBar> : null}
+      {action ? <Bar>{action}</Bar> : null}
     </>
   );
 }
@@ -95,7 +100,15 @@ function Pane({ backLabel, children }: { backLabel: string; children: ReactNode 
             onPress={() => choose()}
             style={{ flexShrink: 1 }}
           />
-          {hasOthers && <Button kind="quiet" icon={ChevronRight} label={t('staff.next')} onPress={moveOn} />}
+          {hasOthers && (
+            <Button
+              kind="quiet"
+              icon={ChevronRight}
+              label={t('staff.next')}
+              onPress={moveOn}
+              style={{ flexDirection: 'row-reverse' }}
+            />
+          )}
         </Row>
       )}
       {children}

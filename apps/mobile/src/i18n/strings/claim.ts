@@ -1,5 +1,6 @@
 export const claim = {
   havePaid: { en: 'I have paid', th: 'ฉันโอนแล้ว' },
+  paidAgain: { en: 'I made another transfer too', th: 'ฉันโอนมาอีกยอดด้วย' },
   explanation: {
     en: 'Has the money left your account? Tell us, and our staff look for your transfer first.',
     th: 'หากเงินออกจากบัญชีของคุณแล้ว แจ้งเราได้เลย เจ้าหน้าที่จะตรวจยอดของคุณก่อน',

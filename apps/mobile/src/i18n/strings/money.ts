@@ -88,8 +88,8 @@ export const money = {
   },
   heldText: {
     method_changed: {
-      en: 'On hold until {{time}}, because the payout method was changed.',
-      th: 'พักการโอนถึง {{time}} เพราะมีการเปลี่ยนบัญชีรับเงิน',
+      en: 'On hold until {{time}}, because the payout method is new.',
+      th: 'พักการโอนถึง {{time}} เพราะเพิ่งตั้งบัญชีรับเงินใหม่',
     },
     auto_completed: {
       en: 'On hold until {{time}}, because the order completed without the buyer’s confirmation.',

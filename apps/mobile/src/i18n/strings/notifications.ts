@@ -73,7 +73,7 @@ export const notifications = {
     th: 'โอนเงิน {{total}} ให้คุณไม่สำเร็จ กรุณาตรวจสอบบัญชีรับเงิน',
   },
   payout_method_changed: {
-    en: 'Your payout method was changed. If that was not you, check it now.',
-    th: 'บัญชีรับเงินของคุณถูกเปลี่ยน หากไม่ใช่คุณ กรุณาตรวจสอบทันที',
+    en: 'A new payout method was saved. If that was not you, check it now.',
+    th: 'มีการบันทึกบัญชีรับเงินใหม่ หากไม่ใช่คุณ กรุณาตรวจสอบทันที',
   },
 } as const;

@@ -42,8 +42,8 @@ export const statements = {
   safeToRepeat: { en: 'Importing again never counts a line twice.', th: 'นำเข้าซ้ำได้ ระบบจะไม่นับรายการซ้ำ' },
   imported: { en: 'Statement imported', th: 'นำเข้าเรียบร้อย' },
   importedText: {
-    en: 'New deposits: {{deposits}}. New withdrawals: {{withdrawals}}.',
-    th: 'เงินเข้าใหม่ {{deposits}} รายการ เงินออกใหม่ {{withdrawals}} รายการ',
+    en: 'New deposits: {{deposits}}.\nNew withdrawals: {{withdrawals}}.',
+    th: 'เงินเข้าใหม่ {{deposits}} รายการ\nเงินออกใหม่ {{withdrawals}} รายการ',
   },
   done: { en: 'Done', th: 'เสร็จสิ้น' },
 } as const;

@@ -142,8 +142,8 @@ export const transfers = {
 
   mustReturn: { en: 'It has to be returned.', th: 'ต้องคืนเงินให้ผู้โอน' },
   reorderOrReturn: {
-    en: 'The buyer paid in time, so order the item again below, or return it.',
-    th: 'ผู้ซื้อโอนทันเวลา จึงสั่งซื้อให้ใหม่ได้ด้านล่าง หรือจะคืนเงินก็ได้',
+    en: 'The buyer paid in time, so order the item again, or return it.',
+    th: 'ผู้ซื้อโอนทันเวลา จึงสั่งซื้อให้ใหม่ได้ หรือจะคืนเงินก็ได้',
   },
   awaitsStatement: {
     en: 'A return waits until a statement shows this deposit.',

@@ -2,7 +2,7 @@ import { type Candidate, formatExactBaht, type Suggestions } from '@tackle/core'
 import { useText } from '@/i18n';
 import { api } from '@/services';
 import { Badge } from '@/ui/badge';
-import { Button } from '@/ui/button';
+import { Button, type ButtonProps } from '@/ui/button';
 import { ConfirmButton } from '@/ui/confirm-button';
 import { Check } from '@/ui/icons';
 import { Row } from '@/ui/layout';
@@ -12,6 +12,7 @@ import { useOpenQueue } from '../queue';
 interface PairProps {
   suggestions: Suggestions;
   order: Candidate;
+  kind?: ButtonProps['kind'];
 }
 
 export const clearOrderOf = ({ unambiguous, open }: Suggestions): Candidate | undefined =>
@@ -48,7 +49,7 @@ export function ClearMatchButton({ transferId, orderId }: { transferId: string; 
 }
 
 /** Matches or re-orders after a question. It leaves an unambiguous order to `ClearMatchButton`. */
-export function PayOrderButton({ suggestions, order }: PairProps) {
+export function PayOrderButton({ suggestions, order, kind = 'solid' }: PairProps) {
   const { t } = useText();
   const { finish } = useOpenQueue();
   const { transfer, open } = suggestions;
@@ -64,7 +65,5 @@ export function PayOrderButton({ suggestions, order }: PairProps) {
     confirmLabel: t(`transfers.${way}Yes`),
     onConfirm: () => finish(api.payments[way]({ id: transfer.id, orderId: order.id }), t('transfers.matched')),
   };
-  return (
-    <ConfirmButton kind={order.canReorder ? 'solid' : 'outline'} label={t(`transfers.${way}`)} question={question} />
-  );
+  return <ConfirmButton kind={kind} label={t(`transfers.${way}`)} question={question} />;
 }

@@ -11,6 +11,7 @@ import { Inbox, ListChecks, Plus } from '@/ui/icons';
 import { Column, Row } from '@/ui/layout';
 import { itemsOf } from '@/ui/paged-list';
 import { Empty, Failed } from '@/ui/states';
+import { useIsWide } from '@/ui/theme';
 import { toast } from '@/ui/toast';
 import { Queue } from '../queue';
 import { ImportButton } from '../statements/import-button';
@@ -79,11 +80,13 @@ export function PaymentsTab() {
     return 'claimedAt' in item ? <ClaimDetail claim={item} /> : <AlertDetail alert={item} />;
   }
 
+  // Without their icons, both fit on one line of a phone.
+  const headerButton = { style: { flexGrow: 1 }, ...(!useIsWide() && { icon: undefined }) };
   const header = (
     <Column gap={8}>
       <Row wrap>
-        <Button icon={Plus} label={t('transfers.enter')} onPress={() => setEntering(true)} style={{ flexGrow: 1 }} />
-        <ImportButton style={{ flexGrow: 1 }} />
+        <Button icon={Plus} {...headerButton} label={t('transfers.enter')} onPress={() => setEntering(true)} />
+        <ImportButton {...headerButton} />
       </Row>
       {clearMatches.length > 1 && <MatchAllButton matches={clearMatches} onMatched={() => queue.choose()} />}
       {urgent.failed && <Failed error={urgent.failed.error} retry={urgent.failed.refetch} />}

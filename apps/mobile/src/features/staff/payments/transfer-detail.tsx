@@ -23,11 +23,18 @@ function Suggested({ suggestions }: { suggestions: Suggestions }) {
   const ownOrderId = transfer.matchedOrderId ?? transfer.flaggedOrderId;
   const isUnmatched = transfer.status === 'unmatched';
   const canLink = actions.includes('link');
+  const ownOrder = [...open, ...rivals].find(({ id }) => id === ownOrderId);
+  const toReorder = ownOrder?.canReorder && !transfer.possibleDuplicate ? ownOrder : undefined;
+  const mainAction = clearOrder ? (
+    <ClearMatchButton transferId={transfer.id} orderId={clearOrder.id} />
+  ) : (
+    toReorder && <PayOrderButton suggestions={suggestions} order={toReorder} kind="main" />
+  );
 
   const renderOrder = (order: Candidate) => (
     <OrderSummary key={order.id} order={order}>
       <Reasons order={order} />
-      <PayOrderButton suggestions={suggestions} order={order} />
+      {order !== toReorder && <PayOrderButton suggestions={suggestions} order={order} />}
       {canLink && rivals.includes(order) && order.id !== ownOrderId && (
         <Button label={t('transfers.linkThis')} onPress={() => setLinking(order)} />
       )}
@@ -35,9 +42,9 @@ function Suggested({ suggestions }: { suggestions: Suggestions }) {
   );
 
   return (
-    <Detail action={clearOrder && <ClearMatchButton transferId={transfer.id} orderId={clearOrder.id} />}>
+    <Detail action={mainAction}>
       <TransferCard transfer={transfer} isSubject>
-        {ownOrderId && <Button label={t('orders.view')} href={`/orders/${ownOrderId}`} />}
+        {ownOrderId && !ownOrder && <Button label={t('orders.view')} href={`/orders/${ownOrderId}`} />}
       </TransferCard>
       <Twins suggestions={suggestions} />
       <ReturnOffer suggestions={suggestions} />

@@ -87,7 +87,12 @@ function Import() {
               withdrawals: step.result.newWithdrawalCount,
             })}
           >
-            <Button kind="main" label={t('statements.done')} onPress={() => goBack(QUEUE)} />
+            <Button
+              kind="main"
+              label={t('statements.done')}
+              onPress={() => goBack(QUEUE)}
+              style={{ alignSelf: 'stretch' }}
+            />
             {another}
           </Empty>
         </Body>

@@ -17,7 +17,8 @@ import { useOpenQueue } from '../queue';
 export function Closing({ payment: { id, actions } }: { payment: ToPay }) {
   const { t } = useText();
   const isWide = useIsWide();
-  const { finish } = useOpenQueue();
+  const { finish, takesFocus } = useOpenQueue();
+  const [arrivedUnclaimed] = useState(actions.includes('claim'));
   const [failing, setFailing] = useState(false);
   const form = useDraftForm(`sent/${id}`, { schema: sentRequest, initial: { bankRef: '' } });
   const markSent = form.submit(async ({ bankRef }) => {
@@ -44,7 +45,7 @@ export function Closing({ payment: { id, actions } }: { payment: ToPay }) {
             hint={t('toPay.bankRefHint')}
             autoCapitalize="characters"
             autoCorrect={false}
-            autoFocus={isWide}
+            autoFocus={takesFocus || (isWide && arrivedUnclaimed)}
             onSubmitEditing={markSent}
           />
           <Button

@@ -1,4 +1,4 @@
-import { formatExactBaht, type ToPay } from '@tackle/core';
+import { type DisbursementWarning, formatExactBaht, type ToPay } from '@tackle/core';
 import { useQuery } from '@tanstack/react-query';
 import { useMe } from '@/data/account';
 import { change } from '@/data/query-client';
@@ -12,10 +12,17 @@ import { Card, Column, Fact, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Loaded } from '@/ui/states';
 import { Heading, Text } from '@/ui/text';
-import { useIsWide } from '@/ui/theme';
+import { type Tone, useIsWide } from '@/ui/theme';
 import { Detail, useOpenQueue } from '../queue';
 import { Closing } from './closing';
 import { Instructions } from './instructions';
+
+export const warningTones = {
+  tracking_reused: 'danger',
+  funding_voided: 'danger',
+  // Routine until the day's statement is imported.
+  funding_not_on_statement: 'warning',
+} satisfies Record<DisbursementWarning, Tone>;
 
 function Facts({ payment }: { payment: ToPay }) {
   const { t, dateTime } = useText();
@@ -53,7 +60,7 @@ function Cautions({ payment, isMine }: { payment: ToPay; isMine: boolean }) {
         <Notice tone="danger" text={t('toPay.claimedBy', { name: claimedBy.displayName, time: dateTime(claimedAt) })} />
       )}
       {warnings.map((warning) => (
-        <Notice key={warning} tone="danger" text={t(`toPay.warningText.${warning}`)} />
+        <Notice key={warning} tone={warningTones[warning]} text={t(`toPay.warningText.${warning}`)} />
       ))}
       {hold && (
         <Notice tone="warning" icon={Clock} text={t(`money.heldText.${hold.reason}`, { time: dateTime(hold.until) })} />

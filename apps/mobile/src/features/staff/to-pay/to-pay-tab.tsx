@@ -14,7 +14,7 @@ import { Empty } from '@/ui/states';
 import { Queue, QueueRow } from '../queue';
 import { useQueue } from '../use-queue';
 import { useView } from '../use-view';
-import { PaymentDetail } from './payment-detail';
+import { PaymentDetail, warningTones } from './payment-detail';
 
 const NONE_LEADING: ToPay[] = [];
 
@@ -32,7 +32,7 @@ function ToPayRow({ payment }: { payment: ToPay }) {
       {warnings.length > 0 && (
         <Row wrap gap={4} style={{ marginTop: 4 }}>
           {warnings.map((warning) => (
-            <Badge key={warning} tone="danger" label={t(`toPay.warning.${warning}`)} />
+            <Badge key={warning} tone={warningTones[warning]} label={t(`toPay.warning.${warning}`)} />
           ))}
         </Row>
       )}
