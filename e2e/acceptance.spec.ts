@@ -72,7 +72,7 @@ test('4. a matched transfer turns checkout to Paid and notifies both', async ({ 
   await expect(staff.group(sale.order.payRef)).toContainText(ADDRESS.name);
   await expect(staff.text('This order was placed after the money arrived.')).toBeHidden();
   await Promise.all([
-    staff.confirm('Match', 'Yes, mark the order paid'),
+    staff.press('Match'),
     expect(seller.status('The buyer paid ฿1,250. Time to ship.')).toBeVisible(),
   ]);
   await staff.isOn('No transfers are waiting');

@@ -1,17 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { enterTransfer, publish, REEL, saleAt } from '../testkit/trade';
-import type { Person } from './support/person';
-import { DESKTOP, expect, test } from './support/test';
-
-/** Checks the screen once `landmark`, a part of its content, has loaded. */
-async function audit(person: Person, landmark: string | RegExp) {
-  await person.sees(landmark);
-  const { violations } = await new AxeBuilder({ page: person.page }).setLegacyMode().analyze();
-  const grave = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-  expect.soft(grave, `The screen with ${landmark}`).toEqual([]);
-}
+import { audit } from './support/audit';
+import { DESKTOP, test } from './support/test';
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test.describe(`axe finds nothing serious in ${colorScheme}`, () => {

@@ -15,11 +15,13 @@ async function pressByKeyboard({ page }: Person, target: Locator, key = 'Enter')
 
 test('staff work the queue by keyboard alone', async ({ market, visit }) => {
   const sale = await saleAt(market, 'awaiting_payment');
+  // A rival of the same total, so that matching asks first.
+  await saleAt(market, 'cancelled');
   await enterTransfer(market, 9_900);
   const staff = await visit('/', { as: await market.staff(), ...DESKTOP });
   const { keyboard } = staff.page;
   const topBar = staff.page.getByRole('banner');
-  await pressByKeyboard(staff, topBar.getByRole('link', { name: 'Payments' }));
+  await pressByKeyboard(staff, topBar.getByRole('link', { name: 'Staff queue' }));
   await staff.isOn('฿99.00');
 
   await pressByKeyboard(staff, staff.control('Enter a transfer'));

@@ -46,7 +46,7 @@ test('two newcomers complete a protected sale in Thai, without a reload', async 
     await staff.fill({ จำนวนเงิน: amount, เลขอ้างอิงธนาคาร: 'TX88213' });
     await staff.press('บันทึกรายการ');
     await Promise.all([
-      staff.confirm('จับคู่', 'ใช่ ยืนยันว่าชำระแล้ว'),
+      staff.press('จับคู่'),
       seller.touch(seller.status('ผู้ซื้อชำระ ฿1,250 แล้ว จัดส่งได้เลย').getByRole('link')),
     ]);
   });
