@@ -1,15 +1,16 @@
 import { formatExactBaht } from '@tackle/core';
+import { useFocusEffect } from 'expo-router';
 import { createContext, type ReactElement, type ReactNode, use } from 'react';
-import { View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import { change } from '@/data/query-client';
 import { useText } from '@/i18n';
 import { Button, useFocusOnArrival } from '@/ui/button';
 import { ChevronLeft, ChevronRight } from '@/ui/icons';
 import { Row, useCardStyle } from '@/ui/layout';
 import { PagedList } from '@/ui/paged-list';
-import { Body, BottomBar } from '@/ui/screen';
+import { Body, BottomBar, centeredColumn } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { useColors, useIsWide } from '@/ui/theme';
+import { GUTTER, useColors, useIsWide } from '@/ui/theme';
 import { toast } from '@/ui/toast';
 import { Touch } from '@/ui/touch';
 import type { QueueState } from './use-queue';
@@ -70,12 +71,17 @@ export function QueueRow({ id, amountSatang, badge, summary, footnote, children 
   );
 }
 
+const WideBar = ({ children }: { children: ReactNode }) => (
+  <View style={[centeredColumn('narrow'), { padding: GUTTER }]}>{children}</View>
+);
+
 /** The open item. Its main `action` is always in the same place, whatever the length of the rest. */
 export function Detail({ action, children }: { action?: ReactNode; children: ReactNode }) {
+  const Bar = useIsWide() ? WideBar : BottomBar;
   return (
     <>
       <Body>{children}</Body>
-      {action ? <BottomBar>{action}</BottomBar> : null}
+      {action ? <Bar>{action}</Bar> : null}
     </>
   );
 }
@@ -84,6 +90,15 @@ function Pane({ backLabel, children }: { backLabel: string; children: ReactNode 
   const { t } = useText();
   const isWide = useIsWide();
   const { hasOthers, takesFocus, choose, moveOn } = useOpenQueue();
+  // Android's Back closes the open item before it leaves the queue.
+  useFocusEffect(() => {
+    if (isWide || Platform.OS !== 'android') return;
+    const listening = BackHandler.addEventListener('hardwareBackPress', () => {
+      choose();
+      return true;
+    });
+    return () => listening.remove();
+  });
   return (
     <View ref={useFocusOnArrival(takesFocus)} tabIndex={-1} style={{ flex: 1, outlineWidth: 0, outlineStyle: 'solid' }}>
       {!isWide && (
@@ -95,7 +110,15 @@ function Pane({ backLabel, children }: { backLabel: string; children: ReactNode 
             onPress={() => choose()}
             style={{ flexShrink: 1 }}
           />
-          {hasOthers && <Button kind="quiet" icon={ChevronRight} label={t('staff.next')} onPress={moveOn} />}
+          {hasOthers && (
+            <Button
+              kind="quiet"
+              icon={ChevronRight}
+              label={t('staff.next')}
+              onPress={moveOn}
+              style={{ flexDirection: 'row-reverse' }}
+            />
+          )}
         </Row>
       )}
       {children}
