@@ -51,7 +51,7 @@ export function ClearMatchButton({ transferId, orderId }: { transferId: string; 
 /** Matches or re-orders after a question. It leaves an unambiguous order to `ClearMatchButton`. */
 export function PayOrderButton({ suggestions, order, kind = 'solid' }: PairProps) {
   const { t } = useText();
-  const { finish } = useOpenQueue();
+  const { finish, takesFocus } = useOpenQueue();
   const { transfer, open } = suggestions;
   const way = order.canReorder ? 'reorder' : 'match';
   const isOffered = order.canReorder || (open.includes(order) && order !== clearOrderOf(suggestions));
@@ -65,5 +65,12 @@ export function PayOrderButton({ suggestions, order, kind = 'solid' }: PairProps
     confirmLabel: t(`transfers.${way}Yes`),
     onConfirm: () => finish(api.payments[way]({ id: transfer.id, orderId: order.id }), t('transfers.matched')),
   };
-  return <ConfirmButton kind={kind} label={t(`transfers.${way}`)} question={question} />;
+  return (
+    <ConfirmButton
+      kind={kind}
+      autoFocus={takesFocus && kind === 'main'}
+      label={t(`transfers.${way}`)}
+      question={question}
+    />
+  );
 }

@@ -24,7 +24,10 @@ function Suggested({ suggestions }: { suggestions: Suggestions }) {
   const isUnmatched = transfer.status === 'unmatched';
   const canLink = actions.includes('link');
   const ownOrder = [...open, ...rivals].find(({ id }) => id === ownOrderId);
-  const toReorder = ownOrder?.canReorder && !transfer.possibleDuplicate ? ownOrder : undefined;
+  // Without a feed most orders expire before staff see their money, so this is the common case.
+  const [likeliest, ...others] = rivals;
+  const toReorder =
+    likeliest?.canReorder && open.length === 0 && !others.some((order) => order.canReorder) ? likeliest : undefined;
   const mainAction = clearOrder ? (
     <ClearMatchButton transferId={transfer.id} orderId={clearOrder.id} />
   ) : (
@@ -48,7 +51,7 @@ function Suggested({ suggestions }: { suggestions: Suggestions }) {
       </TransferCard>
       <Twins suggestions={suggestions} />
       <ReturnOffer suggestions={suggestions} />
-      {isUnmatched && open.length === 0 && !transfer.flag && !transfer.possibleDuplicate && (
+      {isUnmatched && open.length === 0 && !toReorder && !transfer.flag && !transfer.possibleDuplicate && (
         <Notice tone="neutral" text={t('transfers.noCandidates')} />
       )}
       {open.length > 0 && open.length + rivals.length > 1 && <Notice tone="warning" text={t('transfers.ambiguous')} />}
