@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
 import files from '@fastify/static';
 import { limits, MINUTE_MS } from '@tackle/core';
-import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import type { Host } from '../host';
 import { liveRoute } from '../live/socket';
 import { photoRoutes } from '../photos/routes';
@@ -15,6 +15,8 @@ export async function buildApp(host: Host, log: FastifyBaseLogger): Promise<Fast
   const refuseError = refuseErrors('BODY_TOO_LARGE');
   const app = fastify({
     loggerInstance: log,
+    // An address may hold a secret: a bank's callback, or a signed link to a photo.
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: limits.jsonBodyBytes,
     requestTimeout: 5 * MINUTE_MS,
     frameworkErrors: refuseError,

@@ -21,12 +21,8 @@ export async function resumeImport(backend: Backend): Promise<boolean> {
       .where('seq', '=', chunk.statementSeq)
       .executeTakeFirstOrThrow();
     const lines = fromJson(chunk.lines);
-    const added = [
-      await enterDeposits(tx, lines.filter(isDeposit), statement),
-      await enterWithdrawals(tx, lines.filter(isWithdrawal), statement.seq),
-    ];
-    if (added.includes(true))
-      await db.updateTable('statements').set({ addedLines: 1 }).where('seq', '=', statement.seq).execute();
+    await enterDeposits(tx, lines.filter(isDeposit), statement);
+    await enterWithdrawals(tx, lines.filter(isWithdrawal), statement.seq);
     await db.deleteFrom('statementChunks').where('seq', '=', chunk.seq).execute();
     tx.signal({ topic: 'staff' });
     return true;
@@ -57,6 +53,8 @@ export async function importStatement(
         lastAt: last.at,
         openingSatang,
         closingSatang: last.balanceSatang,
+        linesAtFirst: lines.filter(({ at }) => at === first.at).length,
+        linesAtLast: lines.filter(({ at }) => at === last.at).length,
         createdAt: tx.now(),
       })
       .returning('seq')

@@ -7,10 +7,19 @@ import { planWithdrawals } from '../withdrawals';
 /** Small enough that a request waiting behind one hardly notices. */
 const CHUNK_LINES = 500;
 
-export const chunksOf = (lines: StatementLine[]): StatementLine[][] =>
-  Array.from({ length: Math.ceil(lines.length / CHUNK_LINES) }, (_, index) =>
-    lines.slice(index * CHUNK_LINES, (index + 1) * CHUNK_LINES),
-  );
+/** Cuts at a pause where there is one, so that no line takes the record that a line of the next chunk needs. */
+export function chunksOf(lines: StatementLine[]): StatementLine[][] {
+  const followsPause = (index: number) =>
+    (lines[index]?.at ?? Number.POSITIVE_INFINITY) - (lines[index - 1]?.at ?? 0) > 2 * limits.pairingWindowMs;
+  const chunks: StatementLine[][] = [];
+  for (let start = 0, end = 0; start < lines.length; start = end) {
+    end = start + CHUNK_LINES;
+    while (end > start + CHUNK_LINES / 2 && !followsPause(end)) end--;
+    if (!followsPause(end)) end = start + CHUNK_LINES;
+    chunks.push(lines.slice(start, end));
+  }
+  return chunks;
+}
 
 export const isDeposit = (line: StatementLine): boolean => line.amountSatang > 0;
 export const isWithdrawal = (line: StatementLine): boolean => line.amountSatang < 0;

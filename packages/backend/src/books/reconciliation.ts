@@ -7,15 +7,20 @@ import { lockBank, postEntries, readBooks } from '../ledger';
 import { unconfirmedTransfers } from '../payments';
 import { unconfirmedPayments, unexplainedWithdrawals } from '../withdrawals';
 
-/** The statements that reach furthest back and furthest on. Of two that end together, the one that showed more. */
+/** The statements that reach furthest back and furthest on. Of two that end in one minute, the one with more of it. */
 async function loadEnds(db: Db) {
   const statements = db.selectFrom('statements').selectAll().limit(1);
   const lacksBalance = sql`"closingSatang" is null`;
-  const first = await statements.orderBy('firstAt').orderBy(lacksBalance).orderBy('seq').executeTakeFirst();
+  const first = await statements
+    .orderBy('firstAt')
+    .orderBy(lacksBalance)
+    .orderBy('linesAtFirst', 'desc')
+    .orderBy('seq')
+    .executeTakeFirst();
   const last = await statements
     .orderBy('lastAt', 'desc')
     .orderBy(lacksBalance)
-    .orderBy('addedLines', 'desc')
+    .orderBy('linesAtLast', 'desc')
     .orderBy('seq', 'desc')
     .executeTakeFirst();
   return first && last && { first, last };

@@ -199,7 +199,9 @@ export type Tables = {
     lastAt: number;
     openingSatang: number | null;
     closingSatang: number | null;
-    addedLines: Generated<0 | 1>;
+    /** How many lines share its first time, and its last: an export may begin or end in the middle of a minute. */
+    linesAtFirst: number;
+    linesAtLast: number;
   };
   /** Lines of an accepted statement that are still to be entered. */
   statementChunks: { seq: Generated<number>; statementSeq: number; lines: Json<StatementLine[]> };

@@ -84,15 +84,22 @@ export function pairLines<Record extends Known>(lines: StatementLine[], records:
   return [...pairs, ...onAmount(...without(lines.filter(lacksBalance), records, pairs))];
 }
 
-/** Gives paired records the statement's time and balance, in one statement however many there are. */
+/**
+ * Gives paired records the statement's time and balance, in one statement however many there are. A time that an earlier
+ * statement gave moves only with a balance, or files without balances could walk a record away from its own line.
+ */
 export async function confirmRecords(
   tx: Tx,
   table: 'transfers' | 'withdrawals',
-  pairs: Pairs<Known>,
+  pairs: Pairs<Known & { statementSeq: number }>,
   statementSeq: number,
 ) {
   if (pairs.length === 0) return;
-  const rows = pairs.map(([line, record]) => [record.seq, line.at, line.balanceSatang ?? record.balanceSatang]);
+  const rows = pairs.map(([line, record]) =>
+    record.statementSeq > 0 && line.balanceSatang === null
+      ? [record.seq, record.bankAt, record.balanceSatang]
+      : [record.seq, line.at, line.balanceSatang],
+  );
   const values = rows.map((row) => sql`(${sql.join(row.map((value) => sql`cast(${value} as bigint)`))})`);
   await sql`
     with lines (seq, at, balance) as (values ${sql.join(values)})

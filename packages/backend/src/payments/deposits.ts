@@ -1,12 +1,11 @@
 import { DAY_MS, type StatementLine } from '@tackle/core';
 import type { Db, Tx } from '../backend';
 import { newId } from '../ids';
-import { confirmRecords, pairLines, postEntries, windowAround } from '../ledger';
+import { confirmRecords, postEntries, windowAround } from '../ledger';
+import { followTwins } from './duplicates';
+import { pairDeposits, payRefsIn } from './line-pairing';
 import { followReference } from './matching';
-import { dayAndAmountOf, depositEntry, loadTransfer, unconfirmedTransfers } from './transfers';
-
-const PAY_REF = /(?<![0-9A-Z])[0-9A-Z]{10}(?![0-9A-Z])/g;
-const MOST_REFERENCES_PER_LINE = 4;
+import { changeTransfer, dayAndAmountOf, depositEntry, loadTransfer, unconfirmedTransfers } from './transfers';
 
 type IsFree = (record: { seq: number; statementSeq: number }) => boolean;
 
@@ -26,27 +25,16 @@ export async function planDeposits(db: Db, lines: StatementLine[], isFree: IsFre
       'seenByFeed',
       'seenByHand',
       'suspected',
+      'payRef',
+      'linkedBy',
     ])
     .where((eb) => eb.between('bankAt', from, to))
     .where('status', '!=', 'void')
     .orderBy('bankAt')
     .orderBy('seq')
     .execute();
-  const known = nearby.filter(isFree);
-
-  // The bank's own reports pair first. If staff also typed one of them, it is the typed copy that is left over.
-  const isByHandAlone = (record: (typeof known)[number]) => !record.onStatement && !record.seenByFeed;
-  const pairs = pairLines(
-    lines,
-    known.filter((record) => !isByHandAlone(record)),
-  );
-  const taken = new Set(pairs.map(([line]) => line));
-  pairs.push(
-    ...pairLines(
-      lines.filter((line) => !taken.has(line)),
-      known.filter(isByHandAlone),
-    ),
-  );
+  const payRefs = await payRefsIn(db, lines);
+  const pairs = pairDeposits(lines, nearby.filter(isFree), payRefs);
 
   const recordOf = new Map(pairs);
   const pairedSeqs = new Set(pairs.map(([, record]) => record.seq));
@@ -60,31 +48,22 @@ export async function planDeposits(db: Db, lines: StatementLine[], isFree: IsFre
   const suspects = handEntries.filter(
     (entry) => isFree(entry) && !pairedSeqs.has(entry.seq) && shown.has(dayAndAmountOf(entry)),
   );
-  return { pairs, fresh: lines.filter((line) => !recordOf.has(line)), suspects };
+  return { pairs, fresh: lines.filter((line) => !recordOf.has(line)), suspects, payRefs };
 }
 
-/** A bill payment's line often quotes the QR's reference. */
-async function payRefsIn(db: Db, lines: StatementLine[]): Promise<(string | null)[]> {
-  const quoted = lines.map(
-    ({ description }) => description.toUpperCase().match(PAY_REF)?.slice(0, MOST_REFERENCES_PER_LINE) ?? [],
-  );
-  const words = [...new Set(quoted.flat())];
-  const orders =
-    words.length > 0 ? await db.selectFrom('orders').select('payRef').where('payRef', 'in', words).execute() : [];
-  const real = new Set(orders.map(({ payRef }) => payRef));
-  return quoted.map((some) => some.find((word) => real.has(word)) ?? null);
-}
-
-/** Answers whether the lines showed anything that no statement had shown before. */
 export async function enterDeposits(
   tx: Tx,
   lines: StatementLine[],
   statement: { seq: number; staffId: string },
-): Promise<boolean> {
-  if (lines.length === 0) return false;
+): Promise<void> {
+  if (lines.length === 0) return;
   const { db } = tx;
-  const { pairs, fresh, suspects } = await planDeposits(db, lines, (record) => record.statementSeq !== statement.seq);
-  const confirmed = pairs.map(([, record]) => record).filter((record) => !record.onStatement);
+  const { pairs, fresh, suspects, payRefs } = await planDeposits(
+    db,
+    lines,
+    (record) => record.statementSeq !== statement.seq,
+  );
+  const confirmed = pairs.filter(([, record]) => !record.onStatement);
   const mark = async (records: { seq: number }[], change: { onStatement?: 1; suspected: 0 | 1 }) =>
     records.length > 0 &&
     db
@@ -97,20 +76,22 @@ export async function enterDeposits(
       )
       .execute();
   await confirmRecords(tx, 'transfers', pairs, statement.seq);
-  await mark(confirmed, { onStatement: 1, suspected: 0 });
+  await mark(
+    confirmed.map(([, record]) => record),
+    { onStatement: 1, suspected: 0 },
+  );
   await mark(suspects, { suspected: 1 });
 
-  const payRefs = await payRefsIn(db, fresh);
-  const rows = fresh.map(({ amountSatang, at, balanceSatang, description }, index) => ({
+  const rows = fresh.map((line) => ({
     id: newId(tx),
-    amountSatang,
-    receivedAt: at,
-    bankAt: at,
-    balanceSatang,
+    amountSatang: line.amountSatang,
+    receivedAt: line.at,
+    bankAt: line.at,
+    balanceSatang: line.balanceSatang,
     statementSeq: statement.seq,
     rawRef: '',
-    payRef: payRefs[index] ?? null,
-    senderRef: description || null,
+    payRef: payRefs.get(line) ?? null,
+    senderRef: line.description || null,
     source: 'statement' as const,
     onStatement: 1 as const,
     seenByFeed: 0 as const,
@@ -120,7 +101,12 @@ export async function enterDeposits(
   if (rows.length > 0) await db.insertInto('transfers').values(rows).execute();
   await postEntries(tx, rows.map(depositEntry));
 
-  const toFollow = [...confirmed.filter(({ suspected }) => suspected), ...rows.filter(({ payRef }) => payRef)];
-  for (const { id } of toFollow) await followReference(tx, await loadTransfer(db, id), statement.staffId);
-  return rows.length + confirmed.length > 0;
+  const follow = async ({ id }: { id: string }) => followReference(tx, await loadTransfer(db, id), statement.staffId);
+  for (const [line, record] of confirmed) {
+    const learntRef = record.linkedBy === 'reference' ? undefined : payRefs.get(line);
+    if (learntRef) await changeTransfer(tx, record, { payRef: learntRef });
+    if (learntRef || record.suspected) await follow(record);
+    if (record.suspected) await followTwins(tx, record, statement.staffId);
+  }
+  for (const row of rows) if (row.payRef) await follow(row);
 }

@@ -5,8 +5,10 @@ import { postEntries, reversalOf } from '../ledger';
 import { followReference } from './matching';
 import { changeTransfer, dayAndAmountOf, depositEntry, lockTransfer, type TransferRow } from './transfers';
 
+type Deposit = Pick<TransferRow, 'bankAt' | 'amountSatang' | 'onStatement'>;
+
 /** For a hand entry, the statement deposits that it might be. For a statement deposit, the suspected hand entries. */
-export async function twinsOf(db: Db, transfer: TransferRow): Promise<TransferRow[]> {
+export async function twinsOf(db: Db, transfer: Deposit): Promise<TransferRow[]> {
   const near = db
     .selectFrom('transfers')
     .selectAll()
@@ -18,6 +20,11 @@ export async function twinsOf(db: Db, transfer: TransferRow): Promise<TransferRo
     : near.where('onStatement', '=', 1).where('seenByHand', '=', 0)
   ).execute();
   return rows.filter((row) => dayAndAmountOf(row) === dayAndAmountOf(transfer));
+}
+
+/** Once a hand entry is no longer in doubt, the references that had to wait for it can be followed. */
+export async function followTwins(tx: Tx, byHand: Deposit, staffId: string): Promise<void> {
+  for (const twin of await twinsOf(tx.db, byHand)) await followReference(tx, twin, staffId);
 }
 
 /** Keeps whichever of the two has been used, with all that both know, and takes the other out of the books. */
@@ -61,7 +68,6 @@ export async function settleDuplicate(
   });
   for (const userId of [order?.buyerId, same?.order?.buyerId]) if (userId) tx.signal({ topic: 'orders', userId });
 
-  // References that had to wait can be followed now.
-  for (const twin of twins) if (twin.id !== sameAsId) await followReference(tx, twin, staffId);
+  await followTwins(tx, byHand, staffId);
   return followReference(tx, settled, staffId);
 }

@@ -1,21 +1,25 @@
 import { MINUTE_MS, Refusal, type TransferFlag } from '@tackle/core';
 import { logStaffAction } from '../audit';
-import type { Tx } from '../backend';
+import type { Db, Tx } from '../backend';
+import { postEntries } from '../ledger';
 import { notify } from '../notifications';
 import { applyMove, lockOrder, type OrderRow, partyOf, placeAgain, titleOf } from '../orders';
 import { closePaymentClaim } from './claims';
 import {
   changeTransfer,
+  fundingOf,
   loadDuplicateTest,
   lockOrderAs,
   lockTransfer,
   refuseUnusable,
   type TransferRow,
+  unmatchedTransfers,
 } from './transfers';
 
-export function obstacleTo(order: OrderRow, transfer: TransferRow): TransferFlag | null {
-  if (order.paidAt !== null) return 'second';
-  if (order.state !== 'awaiting_payment') return 'late';
+/** An order whose payment was voided stays paid, but its money has yet to come, so the next transfer is no second one. */
+export async function obstacleTo(db: Db, order: OrderRow, transfer: TransferRow): Promise<TransferFlag | null> {
+  if (order.paidAt === null && order.state !== 'awaiting_payment') return 'late';
+  if (order.paidAt !== null && (await fundingOf(db, order.id))?.status !== 'void') return 'second';
   return order.totalSatang === transfer.amountSatang ? null : 'wrong_amount';
 }
 
@@ -28,10 +32,39 @@ export const wasInTime = (order: OrderRow, transfer: TransferRow): boolean =>
   wasPlacedBefore(order, transfer) &&
   transfer.receivedAt < order.expiresAt;
 
+/** Gives the operator back what the voided payment cost. */
+async function makeGood(tx: Tx, { id: transferId, amountSatang }: TransferRow, { id: orderId, buyerId }: OrderRow) {
+  await tx.db
+    .updateTable('transfers')
+    .set({ matchedOrderId: null, linkedOrderId: orderId })
+    .where('matchedOrderId', '=', orderId)
+    .execute();
+  await postEntries(tx, [
+    { kind: 'correction', debit: 'unmatched', credit: 'fees', amountSatang, orderId, transferId },
+  ]);
+  tx.signal({ topic: 'orders', userId: buyerId });
+}
+
 async function pay(tx: Tx, transfer: TransferRow, order: OrderRow, staffId?: string): Promise<TransferRow> {
-  await applyMove(tx, order, 'pay', { actor: 'payment', userId: staffId, transferId: transfer.id });
+  if (order.paidAt !== null) await makeGood(tx, transfer, order);
+  else await applyMove(tx, order, 'pay', { actor: 'payment', userId: staffId, transferId: transfer.id });
   await closePaymentClaim(tx, [order.id, transfer.linkedOrderId ?? order.id]);
   return changeTransfer(tx, transfer, { status: 'matched', matchedOrderId: order.id, flag: null });
+}
+
+/** After an order's payment is voided, a transfer that was flagged as a second one is the payment. */
+export async function promoteSecondTransfer(tx: Tx, order: OrderRow): Promise<void> {
+  const isDuplicate = await loadDuplicateTest(tx.db);
+  const seconds = await unmatchedTransfers(tx.db)
+    .selectAll()
+    .where('linkedOrderId', '=', order.id)
+    .where('amountSatang', '=', order.totalSatang)
+    .where('flag', '=', 'second')
+    .orderBy('onStatement', 'desc')
+    .orderBy('seq')
+    .execute();
+  const second = seconds.find((each) => !isDuplicate(each));
+  if (second && !(await obstacleTo(tx.db, order, second))) await pay(tx, second, order);
 }
 
 export async function flagForReturn(
@@ -65,7 +98,7 @@ export async function followReference(tx: Tx, reported: TransferRow, staffId?: s
   const order = await lockOrder(tx, named.id);
   const transfer = await changeTransfer(tx, reported, { linkedOrderId: order.id, linkedBy: 'reference', flag: null });
   if ((staffId && partyOf(order, staffId)) || (await loadDuplicateTest(tx.db))(transfer)) return transfer;
-  const flag = obstacleTo(order, transfer);
+  const flag = await obstacleTo(tx.db, order, transfer);
   return flag ? flagForReturn(tx, transfer, order, flag) : pay(tx, transfer, order, staffId);
 }
 
@@ -79,7 +112,7 @@ export async function matchTransfer(tx: Tx, staffId: string, id: string, orderId
   if (order.totalSatang !== transfer.amountSatang) throw new Refusal('AMOUNT_MISMATCH');
   // A buyer who paid an old QR may have ordered again, and the money is still theirs.
   if (meant && meant.buyerId !== order.buyerId) throw new Refusal('REFERENCE_MISMATCH');
-  const flag = obstacleTo(order, transfer);
+  const flag = await obstacleTo(tx.db, order, transfer);
   if (flag && transfer.flag) return transfer;
 
   const action = flag ? 'transfer_flagged' : 'transfer_matched';

@@ -46,7 +46,9 @@ async function depositOnStatement(
     const rank = !namedOrderId || orderId === null ? 1 : orderId === namedOrderId ? 0 : 2;
     return rank * 10 * limits.pairingWindowMs + Math.abs(Math.floor(receivedAt / MINUTE_MS) * MINUTE_MS - bankAt);
   };
-  return rows.sort((a, b) => unlikeliness(a) - unlikeliness(b))[0];
+  const namesAnotherOrder = ({ linkedBy, linkedOrderId }: TransferRow) =>
+    namedOrderId !== undefined && linkedBy === 'reference' && linkedOrderId !== namedOrderId;
+  return rows.filter((row) => !namesAnotherOrder(row)).sort((a, b) => unlikeliness(a) - unlikeliness(b))[0];
 }
 
 async function addTransfer(tx: Tx, fields: TransferFields, reporter: Reporter): Promise<TransferRow> {
@@ -87,7 +89,7 @@ async function addReport(
   return changeTransfer(tx, known, {
     [seenFlagOf(reporter)]: 1,
     rawRef: known.rawRef || fields.rawRef,
-    payRef: fields.payRef || known.payRef,
+    payRef: known.linkedBy === 'reference' ? known.payRef : fields.payRef || known.payRef,
     senderRef: fields.senderRef || known.senderRef,
   });
 }

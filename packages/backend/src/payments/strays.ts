@@ -5,10 +5,12 @@ import type { Db, Tx } from '../backend';
 import { oweReturn } from '../disbursements';
 import { findOrderId, postEntries, reversalOf } from '../ledger';
 import { titleOf } from '../orders';
-import { flagForReturn, obstacleTo } from './matching';
+import { followTwins } from './duplicates';
+import { flagForReturn, obstacleTo, promoteSecondTransfer } from './matching';
 import {
   changeTransfer,
   depositEntry,
+  fundingOf,
   loadDuplicateTest,
   lockOrderAs,
   lockTransfer,
@@ -28,6 +30,12 @@ async function isVouchedFor(db: Db, { onStatement, source, bankAt }: TransferRow
     .executeTakeFirst());
 }
 
+/** Until a statement shows the first payment as well, a "second" one may be another record of the same deposit. */
+async function mayBeOnlyPayment(db: Db, { flag, linkedOrderId, amountSatang }: TransferRow): Promise<boolean> {
+  const first = flag === 'second' && linkedOrderId !== null ? await fundingOf(db, linkedOrderId) : undefined;
+  return first?.amountSatang === amountSatang && !first.onStatement && first.source !== 'simulation';
+}
+
 /** Why each action is closed for a transfer, if it is. The queue and the routes both ask here. */
 export async function obstaclesFor(db: Db, transfer: TransferRow): Promise<Record<Action, RefusalCode | false>> {
   const { status, flag, linkedOrderId, linkedBy, onStatement } = transfer;
@@ -37,7 +45,11 @@ export async function obstaclesFor(db: Db, transfer: TransferRow): Promise<Recor
   return {
     link: unusable || (flag !== null && 'REFERENCE_MISMATCH'),
     unlink: used || (linkedBy !== 'staff' && 'CONFIRMED_BY_BANK'),
-    return: unusable || (flag === null && 'NO_KNOWN_PAYER') || unconfirmed,
+    return:
+      unusable ||
+      (flag === null && 'NO_KNOWN_PAYER') ||
+      unconfirmed ||
+      ((await mayBeOnlyPayment(db, transfer)) && 'NOT_ON_STATEMENT'),
     void: ((await isVouchedFor(db, transfer)) && 'CONFIRMED_BY_BANK') || (status !== 'matched' && used),
     book: unusable || (linkedOrderId !== null && 'REFERENCE_MISMATCH') || unconfirmed,
   };
@@ -91,7 +103,7 @@ export async function linkTransfer(tx: Tx, deed: Deed, idOrReference: string): P
   return act(tx, 'link', deed, isDone, async ({ transfer }) => {
     if ((transfer.linkedOrderId ?? orderId) !== orderId) throw new Refusal('REFERENCE_MISMATCH');
     const order = await lockOrderAs(tx, deed.staffId, orderId);
-    const flag = obstacleTo(order, transfer);
+    const flag = await obstacleTo(tx.db, order, transfer);
     if (!flag) throw new Refusal('ORDER_IS_PAYABLE');
     return flagForReturn(tx, transfer, order, flag);
   });
@@ -125,7 +137,7 @@ export const voidTransfer = (tx: Tx, deed: Deed) =>
     'void',
     deed,
     ({ status }) => status === 'void',
-    async ({ transfer }) => {
+    async ({ transfer, order }) => {
       const reversal = reversalOf(depositEntry(transfer));
       await postEntries(tx, [
         transfer.status === 'matched' ? { ...reversal, debit: 'fees', orderId: transfer.matchedOrderId } : reversal,
@@ -133,7 +145,10 @@ export const voidTransfer = (tx: Tx, deed: Deed) =>
       // Frees a typed reference for the corrected entry. A feed's stays, so that its retries change nothing.
       if (transfer.source === 'staff')
         await tx.db.deleteFrom('transferRefs').where('transferId', '=', transfer.id).execute();
-      return changeTransfer(tx, transfer, { status: 'void', suspected: 0, flag: null });
+      const voided = await changeTransfer(tx, transfer, { status: 'void', suspected: 0, flag: null });
+      if (transfer.suspected) await followTwins(tx, transfer, deed.staffId);
+      if (transfer.status === 'matched') await promoteSecondTransfer(tx, found(order));
+      return voided;
     },
   );
 

@@ -65,7 +65,8 @@ async function plausibleOrders({ db, now }: Backend, { amountSatang, receivedAt 
     .orderBy(sql`"createdAt" >= ${paidBy}`)
     .orderBy(sql`abs("createdAt" - ${paidBy})`)
     .limit(MOST_CANDIDATES);
-  const payable = sql<boolean>`(state = 'awaiting_payment' and "expiresAt" > ${now()})`;
+  const payable = sql<boolean>`(state = 'awaiting_payment' and "expiresAt" > ${now()}
+    or exists (select 1 from transfers where "matchedOrderId" = orders.id and status = 'void'))`;
   if (!meant) {
     return {
       open: await sameTotal.where(payable).execute(),

@@ -17,6 +17,10 @@ export const unconfirmedTransfers = (db: Db) =>
     .where('onStatement', '=', sql.lit(0 as const))
     .where('status', '!=', 'void');
 
+/** The transfer that paid an order. It may have been voided since. */
+export const fundingOf = (db: Db, orderId: string): Promise<TransferRow | undefined> =>
+  db.selectFrom('transfers').selectAll().where('matchedOrderId', '=', orderId).executeTakeFirst();
+
 export const depositEntry = ({ id, amountSatang }: { id: string; amountSatang: number }): Entry => ({
   kind: 'deposit',
   debit: 'bank',

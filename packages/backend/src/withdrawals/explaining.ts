@@ -65,13 +65,14 @@ export async function explainWithdrawal(
   const explanation = { disbursementId: disbursementId ?? null, bookedAs: disbursementId ? null : (as ?? null) };
   if (explanation.disbursementId === withdrawal.disbursementId && explanation.bookedAs === withdrawal.bookedAs) return;
 
-  // Unpairing would let a payment be marked failed and sent again, so its recipient may not touch it.
+  // Unpairing would let a payment be marked failed and sent again, so no party to its order may touch it.
   const concerned = [withdrawal.disbursementId ?? '', disbursementId ?? ''];
   const own = await db
     .selectFrom('disbursements')
-    .select('id')
-    .where('id', 'in', concerned)
-    .where('userId', '=', staffId)
+    .innerJoin('orders', 'orders.id', 'disbursements.orderId')
+    .select('orders.id')
+    .where('disbursements.id', 'in', concerned)
+    .where((eb) => eb.or([eb('buyerId', '=', staffId), eb('sellerId', '=', staffId)]))
     .executeTakeFirst();
   if (own) throw new Refusal('STAFF_IS_PARTY');
   if (disbursementId) {

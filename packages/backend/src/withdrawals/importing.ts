@@ -22,13 +22,13 @@ export async function planWithdrawals(
   return pairLines(lines, known.filter(isFree));
 }
 
-/** Answers whether any was new. A withdrawal changes the books only once it is explained. */
-export async function enterWithdrawals(tx: Tx, lines: StatementLine[], statementSeq: number): Promise<boolean> {
+/** A withdrawal changes the books only once it is explained. */
+export async function enterWithdrawals(tx: Tx, lines: StatementLine[], statementSeq: number): Promise<void> {
   const pairs = await planWithdrawals(tx.db, lines, (record) => record.statementSeq !== statementSeq);
   await confirmRecords(tx, 'withdrawals', pairs, statementSeq);
   const known = new Set(pairs.map(([line]) => line));
   const fresh = lines.filter((line) => !known.has(line));
-  if (fresh.length === 0) return false;
+  if (fresh.length === 0) return;
 
   const rows = fresh.map(({ amountSatang, at, balanceSatang, description }) => ({
     id: newId(tx),
@@ -41,5 +41,4 @@ export async function enterWithdrawals(tx: Tx, lines: StatementLine[], statement
   }));
   await tx.db.insertInto('withdrawals').values(rows).execute();
   await pairWithSentPayments(tx, windowAround(fresh));
-  return true;
 }
