@@ -1,19 +1,23 @@
-import { type Books, isOpenState, type OrderState } from '@tackle/core';
+import { type Books, isOpenState, type OrderState, type Reconciliation, type TransferStatus } from '@tackle/core';
 import { expect } from 'vitest';
 import type { Market } from './market';
 
 const sum = (amounts: number[]) => amounts.reduce((total, amount) => total + amount, 0);
 
 async function readRows({ backend: { db } }: Market) {
-  const [orders, lines, listings, transfers, disbursements] = await Promise.all([
+  const [orders, lines, listings, transfers, disbursements, withdrawals, openings] = await Promise.all([
     db.selectFrom('orders').selectAll().execute(),
     db.selectFrom('orderLines').select(['orderId', 'listingId']).execute(),
     db.selectFrom('listings').select(['id', 'status']).execute(),
-    db.selectFrom('transfers').select(['amountSatang', 'matchedOrderId']).execute(),
-    db.selectFrom('disbursements').select(['sourceId', 'kind', 'userId', 'amountSatang']).execute(),
+    db.selectFrom('transfers').selectAll().execute(),
+    db.selectFrom('disbursements').selectAll().execute(),
+    db.selectFrom('withdrawals').selectAll().execute(),
+    db.selectFrom('auditLog').select('amountSatang').where('action', '=', 'opening_balance_booked').execute(),
   ]);
-  return { orders, lines, listings, transfers, disbursements };
+  return { orders, lines, listings, transfers, disbursements, withdrawals, openings };
 }
+
+const amountOf = (rows: { amountSatang: number | null }[]) => sum(rows.map((row) => row.amountSatang ?? 0));
 
 type Rows = Awaited<ReturnType<typeof readRows>>;
 
@@ -21,19 +25,23 @@ type Rows = Awaited<ReturnType<typeof readRows>>;
 const feeOf = ({ itemSatang, feeBasisPoints }: Rows['orders'][number]) =>
   Number((BigInt(itemSatang) * BigInt(feeBasisPoints)) / 10_000n);
 
-function expectBooksToMatch(books: Books, { orders, transfers, disbursements }: Rows) {
+function expectBooksToMatch(books: Books, { orders, transfers, disbursements, withdrawals, openings }: Rows) {
   const ordersIn = (...states: OrderState[]) => orders.filter(({ state }) => states.includes(state));
-  const amountOf = (rows: { amountSatang: number }[]) => sum(rows.map((row) => row.amountSatang));
+  const transfersIn = (wanted: TransferStatus) => transfers.filter(({ status }) => status === wanted);
+  const owed = disbursements.filter(({ state }) => state !== 'sent');
+  const sentSatang = amountOf(disbursements) - amountOf(owed);
+  const ownSatang = amountOf(openings) - amountOf(withdrawals.filter(({ bookedAs }) => bookedAs !== null));
+  const lostSatang = amountOf(transfersIn('void').filter(({ matchedOrderId }) => matchedOrderId !== null));
   const { bankSatang, ...claims } = books;
 
   expect(sum(Object.values(claims))).toBe(bankSatang);
   expect(books).toEqual({
-    bankSatang: amountOf(transfers),
-    unmatchedSatang: amountOf(transfers.filter((transfer) => transfer.matchedOrderId === null)),
+    bankSatang: amountOf(transfers) - amountOf(transfersIn('void')) - sentSatang + ownSatang,
+    unmatchedSatang: amountOf(transfersIn('unmatched')),
     escrowSatang: sum(ordersIn('paid', 'shipped', 'disputed').map((order) => order.totalSatang)),
-    payoutsOwedSatang: amountOf(disbursements.filter(({ kind }) => kind === 'payout')),
-    refundsOwedSatang: amountOf(disbursements.filter(({ kind }) => kind === 'refund')),
-    feesSatang: sum(ordersIn('completed').map(feeOf)),
+    payoutsOwedSatang: amountOf(owed.filter(({ kind }) => kind === 'payout')),
+    refundsOwedSatang: amountOf(owed.filter(({ kind }) => kind !== 'payout')),
+    feesSatang: sum(ordersIn('completed').map(feeOf)) + amountOf(transfersIn('booked')) + ownSatang - lostSatang,
   });
 }
 
@@ -59,10 +67,31 @@ function expectOneWayInAndOut({ orders, transfers, disbursements }: Rows) {
   }
 }
 
+function expectReturnsOnlyOfConfirmedDeposits({ orders, transfers, disbursements }: Rows) {
+  for (const { id, status, amountSatang, linkedOrderId, onStatement } of transfers) {
+    const userId = orders.find((order) => order.id === linkedOrderId)?.buyerId;
+    expect({ onStatement, moneyOut: disbursements.filter(({ sourceId }) => sourceId === id) }).toMatchObject(
+      status === 'returned'
+        ? { onStatement: 1, moneyOut: [{ kind: 'return', userId, amountSatang }] }
+        : { moneyOut: [] },
+    );
+  }
+}
+
+function expectDifferencesToAddUp({ statement, booksSatang, differences, differenceCount }: Reconciliation) {
+  const closingSatang = statement?.closingSatang ?? null;
+  // A long list is cut short, and a statement without balances has nothing to add up to.
+  if (closingSatang === null || differences.length < differenceCount) return;
+  expect(amountOf(differences)).toBe(closingSatang - booksSatang);
+}
+
 /** What holds after any history. Call it while no request is under way. */
 export async function expectInvariants(market: Market): Promise<void> {
   const rows = await readRows(market);
-  expectBooksToMatch(await (await market.staff()).api.books.balances({}), rows);
+  const { books } = (await market.staff()).api;
+  expectBooksToMatch(await books.balances({}), rows);
+  expectDifferencesToAddUp(await books.reconciliation({}));
   expectReservedOnlyWhileOpen(rows);
   expectOneWayInAndOut(rows);
+  expectReturnsOnlyOfConfirmedDeposits(rows);
 }

@@ -60,8 +60,8 @@ test('a transfer of another amount stays unmatched, even with the right referenc
   const { buyer, id, order } = await saleAt(market, 'awaiting_payment');
   const { payments } = (await market.staff()).api;
 
-  const bare = await enterTransfer(market, 120_000);
-  const referenced = await enterTransfer(market, 120_000, order.payRef);
+  const { wasKnown: _bare, ...bare } = await enterTransfer(market, 120_000);
+  const { wasKnown: _referenced, ...referenced } = await enterTransfer(market, 120_000, order.payRef);
 
   expect(await outcomeOf(payments.match({ id: bare.id, orderId: id }))).toBe('AMOUNT_MISMATCH');
   expect(referenced).toMatchObject({ matchedOrderId: null, flag: 'wrong_amount', flaggedOrderId: id });

@@ -58,10 +58,11 @@ test('a seller who cancels refunds the buyer in full, and can relist', async ({ 
 
   expect(await seller.api.orders.cancel({ id })).toMatchObject({
     state: 'refunded',
-    disbursement: WHOLE_REFUND,
+    disbursement: null,
     payoutState: 'none',
     canRelist: true,
   });
+  expect(await buyer.api.orders.get({ id })).toMatchObject({ disbursement: WHOLE_REFUND });
   expect(await market.guest.listings.get({ id: listing.id })).toMatchObject({ status: 'removed' });
   expect(await onSale()).toEqual([]);
   expect(await outcomeOf(buyer.api.listings.relist({ id: listing.id }))).toBe('FORBIDDEN');

@@ -52,7 +52,7 @@ describe.for(['on time', 'late'])('with the sweep %s', (timing) => {
 
   test('staff who match at 30:00 are refused, and the transfer stays flagged', async ({ market }) => {
     const { id } = await saleAt(market, 'awaiting_payment');
-    const transfer = await enterTransfer(market, 125_000);
+    const { wasKnown: _, ...transfer } = await enterTransfer(market, 125_000);
     const { payments } = (await market.staff()).api;
     await pass(market, 30 * MINUTE_MS);
 

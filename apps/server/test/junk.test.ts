@@ -1,6 +1,8 @@
 import { limits } from '@tackle/core';
 import { expect } from 'vitest';
+import { statementOf, uploadStatement, WITH_FEED } from '../../../testkit/bank';
 import { type Market, PASSWORD } from '../../../testkit/market';
+import { BANK_ACCOUNT, PROMPTPAY, payoutDue } from '../../../testkit/payouts';
 import type { RawRequest } from '../../../testkit/raw-http';
 import { call } from '../../../testkit/raw-http';
 import { test } from '../../../testkit/server-test';
@@ -59,6 +61,24 @@ function slotted(valid: unknown): unknown[] {
 
 type Target = { route: string; as?: RawRequest['as']; valid: object };
 
+const onTransfer = (action: string, valid: object) => async (market: Market) => ({
+  route: `POST /admin/payments/${(await enterTransfer(market, 100)).id}/${action}`,
+  as: await market.staff(),
+  valid,
+});
+
+const onClaimedPayout = (action: string, valid: object) => async (market: Market) => {
+  const [as, { payoutId }] = [await market.staff(), await payoutDue(market)];
+  await as.api.disbursements.claim({ id: payoutId });
+  return { route: `POST /admin/disbursements/${payoutId}/${action}`, as, valid };
+};
+
+const asStaff = (route: string, valid: object) => async (market: Market) => ({
+  route,
+  as: await market.staff(),
+  valid,
+});
+
 const targets: Record<string, (market: Market) => Promise<Target>> = {
   'sign-up': async () => ({ route: 'POST /auth/sign-up', valid: { username: 'junk', password: PASSWORD } }),
   'sign-in': async () => ({ route: 'POST /auth/sign-in', valid: { username: 'junk', password: PASSWORD } }),
@@ -93,9 +113,36 @@ const targets: Record<string, (market: Market) => Promise<Target>> = {
     const valid = { ...transferOf(market, 100, 'REF'), senderRef: '' };
     return { route: 'POST /admin/payments', as: await market.staff(), valid };
   },
-  async match(market) {
-    const { id } = await enterTransfer(market, 100);
-    return { route: `POST /admin/payments/${id}/match`, as: await market.staff(), valid: { orderId: 'x' } };
+  match: onTransfer('match', { orderId: 'x' }),
+  reorder: onTransfer('reorder', { orderId: 'x' }),
+  link: onTransfer('link', { order: 'x', note: 'the slip' }),
+  unlink: onTransfer('unlink', { note: 'a mistake' }),
+  void: onTransfer('void', { note: 'a mistake' }),
+  book: onTransfer('book', { as: 'interest' }),
+  'settle duplicate': onTransfer('settle-duplicate', { sameAsId: 'x' }),
+  'match all': asStaff('POST /admin/clear-matches', { transferIds: ['x'] }),
+  async 'I have paid'(market) {
+    const { buyer, id } = await saleAt(market, 'awaiting_payment');
+    return { route: `POST /orders/${id}/claim-paid`, as: buyer, valid: { slipUrl: null } };
+  },
+  async 'payout method'(market) {
+    const valid = { ...PROMPTPAY, ...BANK_ACCOUNT, password: PASSWORD };
+    return { route: 'PUT /me/payout-method', as: await market.trader(), valid };
+  },
+  sent: onClaimedPayout('sent', { bankRef: 'x' }),
+  failed: onClaimedPayout('failed', { note: 'no such account' }),
+  export: asStaff('POST /admin/disbursement-exports', { stage: 'sent' }),
+  'opening balance': asStaff('POST /admin/reconciliation/opening-balance', { amountSatang: 1 }),
+  async withdrawal(market) {
+    const as = await market.staff();
+    await uploadStatement(market, statementOf([{ at: market.clock.now(), amountSatang: -700 }], null));
+    const { differences } = await as.api.books.reconciliation({});
+    const id = differences.find(({ kind }) => kind === 'withdrawal_unexplained')?.id;
+    return {
+      route: `POST /admin/reconciliation/withdrawals/${id}`,
+      as,
+      valid: { as: 'bank_charge', disbursementId: 'x' },
+    };
   },
   'mark read': async (market) => ({
     route: 'POST /notifications/read',
@@ -104,21 +151,71 @@ const targets: Record<string, (market: Market) => Promise<Target>> = {
   }),
 };
 
-test.for(Object.entries(targets))('junk in any field of %s gives no 5xx', async ([, prepare], { market }) => {
-  const { route, as, valid } = await prepare(market);
+async function sendJunk(market: Market, { route, as, valid }: Target) {
   const oddKeys = ['constructor', 'toString', '__proto__'].map((key) => ({ ...valid, [key]: SLOT }));
 
   for (const template of [...slotted(valid), ...oddKeys]) {
     const bodies = JUNK.map((junk) => JSON.stringify(template).replace(`"${SLOT}"`, junk));
     await Promise.all(bodies.map((body) => expectHandled(market, route, { as, body })));
   }
+}
+
+test.for(Object.entries(targets))('junk in any field of %s gives no 5xx', async ([, prepare], { market }) => {
+  await sendJunk(market, await prepare(market));
+});
+
+test('junk in any field of a bank’s report gives no 5xx', async ({ openMarket }) => {
+  const market = await openMarket({ settings: WITH_FEED });
+  const as = { accessToken: async () => WITH_FEED.BANK_FEED_TOKEN };
+  const confirmation = {
+    transactionId: 'x',
+    amount: '1.00',
+    transactionDateandTime: '2027-01-04T10:00:00+07:00',
+    currencyCode: '764',
+    payeeProxyId: '0000000000000',
+    billPaymentRef1: 'x',
+    payerName: 'x',
+  };
+
+  await sendJunk(market, {
+    route: 'POST /bank/events',
+    as,
+    valid: { ...transferOf(market, 100, 'REF'), senderRef: '' },
+  });
+  await sendJunk(market, { route: `POST /bank/scb/${WITH_FEED.BANK_FEED_TOKEN}`, valid: confirmation });
+});
+
+test('junk in any cell of a statement gives no 5xx, and holds up no later import', async ({ openMarket }) => {
+  const market = await openMarket();
+  const as = await market.staff();
+  const good = statementOf([{ at: market.clock.now(), amountSatang: 100 }]);
+  const [header, row = ''] = good.split('\r\n');
+
+  for (const column of row.split(',').keys()) {
+    for (const junk of [...JUNK, 'a\0b', '9'.repeat(12), '9'.repeat(30), '0']) {
+      const cells = row.split(',').with(column, `"${junk.replaceAll('"', '""')}"`);
+      await expectHandled(market, 'POST /admin/statements', { as, body: `${header}\n${cells}\n` });
+    }
+  }
+
+  expect((await uploadStatement(market, good)).rows).toHaveLength(1);
 });
 
 test('junk in a path, a query or a cursor gives no 5xx', async ({ market }) => {
   const as = await market.staff();
   const searchFields = ['q', 'brand', 'category', 'sellerId', 'minPriceSatang', 'maxPriceSatang', 'limit', 'cursor'];
   const oddKeys = ['q[toString]', 'q[]', 'q[999999999]', '__proto__[q]', 'constructor', `q${'[a]'.repeat(2000)}`];
-  const lists = ['/orders', '/notifications', '/me/listings', '/admin/payments', `/users/${as.id}/reviews`];
+  const staffLists = ['payments', 'payment-claims', 'disbursements', 'ledger', 'audit-log'].map(
+    (name) => `/admin/${name}`,
+  );
+  const lists = [
+    '/orders',
+    '/notifications',
+    '/me/listings',
+    '/me/disbursements',
+    `/users/${as.id}/reviews`,
+    ...staffLists,
+  ];
   const routes = [
     ...[...searchFields, ...oddKeys].map((key) => `GET /listings?${key}=${SLOT}`),
     ...['price_asc', 'price_desc'].map((sort) => `GET /listings?sort=${sort}&cursor=${SLOT}`),
@@ -127,6 +224,16 @@ test('junk in a path, a query or a cursor gives no 5xx', async ({ market }) => {
     `GET /brands?q=${SLOT}`,
     `GET /areas?postcode=${SLOT}`,
     `GET /admin/payments/${SLOT}/candidates`,
+    `GET /admin/ledger?order=${SLOT}`,
+    `GET /admin/disbursements?stage=${SLOT}`,
+    `GET /admin/disbursements?stage=sent&cursor=${SLOT}`,
+    `GET /admin/disbursements/${SLOT}`,
+    `POST /admin/disbursements/${SLOT}/claim`,
+    `POST /admin/payments/${SLOT}/return`,
+    `POST /admin/payment-alerts/${SLOT}/dismiss`,
+    `POST /admin/payment-claims/${SLOT}/dismiss`,
+    `POST /admin/statements?dryRun=${SLOT}&encoding=${SLOT}`,
+    `POST /bank/scb/${SLOT}`,
     `DELETE /listings/${SLOT}`,
     `POST /orders/${SLOT}/cancel`,
     `POST /media?purpose=${SLOT}`,

@@ -24,7 +24,18 @@ const PUBLISHED_ROUTES = [
   'POST /admin/payments',
   'GET /admin/payments',
   'POST /admin/payments/{id}/match',
+  'POST /bank/events',
+  'POST /bank/scb/{token}',
+  'POST /admin/statements',
   'GET /admin/books',
+  'GET /admin/ledger',
+  'GET /admin/reconciliation',
+  'GET /admin/audit-log',
+  'GET /admin/disbursements',
+  'POST /admin/disbursements/{id}/claim',
+  'POST /admin/disbursements/{id}/sent',
+  'PUT /me/payout-method',
+  'GET /me/earnings',
   'GET /users/{id}',
   'GET /notifications',
 ];
@@ -40,6 +51,14 @@ test('openapi.json describes every published route', async ({ market }) => {
   expect(body).toHaveProperty(
     ['paths', '/orders', 'post', 'requestBody', 'content', 'application/json', 'schema', 'required'],
     ['listingId', 'expectedTotalSatang', 'shipAddress'],
+  );
+});
+
+test('openapi.json describes a statement’s upload', async ({ market }) => {
+  const { body } = await call(market, 'GET /openapi.json');
+  expect(body).toHaveProperty(
+    ['paths', '/admin/statements', 'post', 'parameters'],
+    ['dryRun', 'encoding'].map((name) => expect.objectContaining({ name, in: 'query', required: false })),
   );
 });
 

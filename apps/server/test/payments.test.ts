@@ -7,7 +7,7 @@ import { buy, enterTransfer, pay, saleAt, transferOf } from '../../../testkit/tr
 test('TX88213 posted twice while staff match it is one event and one move', async ({ openMarket }) => {
   const market = await openMarket();
   const { buyer, seller, id } = await saleAt(market, 'awaiting_payment');
-  const { payments } = (await market.staff()).api;
+  const { payments, books } = (await market.staff()).api;
   const deposit = { amountSatang: 125_000, receivedAt: 1_718_000_000_000, rawRef: 'TX88213' };
   const first = await payments.record(deposit);
 
@@ -93,7 +93,7 @@ test('payments are closed to all but staff', async ({ market }) => {
   const { buyer, id: orderId } = await saleAt(market, 'awaiting_payment');
   const { id } = await enterTransfer(market, 125_000);
 
-  for (const [{ payments }, refusal] of [
+  for (const [{ payments, books }, refusal] of [
     [buyer.api, 'FORBIDDEN'],
     [market.guest, 'UNAUTHORIZED'],
   ] as const) {

@@ -131,12 +131,14 @@ test('an order keeps the listing as it was bought', async ({ market }) => {
 
 test('an order keeps the fee rate that it was placed at', async ({ storage, openMarket }) => {
   const before = await openMarket({ storage, settings: { PLATFORM_FEE_PERCENT: '3' } });
-  const { buyer, id } = await saleAt(before, 'shipped');
+  const { buyer, seller, id } = await saleAt(before, 'shipped');
   await before.close();
 
   const after = await openMarket({ storage, settings: { PLATFORM_FEE_PERCENT: '10' } });
 
-  expect(await (await after.signIn(buyer)).api.orders.confirm({ id })).toMatchObject({
+  await (await after.signIn(buyer)).api.orders.confirm({ id });
+
+  expect(await (await after.signIn(seller)).api.orders.get({ id })).toMatchObject({
     feeSatang: 3_600,
     disbursement: { kind: 'payout', amountSatang: 121_400 },
   });

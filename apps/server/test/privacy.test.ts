@@ -1,6 +1,8 @@
 import { expect } from 'vitest';
 import { PHONE } from '../../../testkit/market';
 import { outcomeOf } from '../../../testkit/outcomes';
+import { BANK_ACCOUNT, payableTrader, payoutDue, sendPayment } from '../../../testkit/payouts';
+import { photoBytes } from '../../../testkit/photos';
 import { call } from '../../../testkit/raw-http';
 import { test } from '../../../testkit/server-test';
 import { ADDRESS, pay, saleAt, ship } from '../../../testkit/trade';
@@ -35,6 +37,7 @@ test('a third user cannot read or move an order', async ({ market }) => {
     ship(stranger, order),
     reviews.create({ id, stars: 1 }),
     payments.simulate({ id }),
+    payments.claimPaid({ id }),
   ];
 
   expect(await Promise.all(calls.map(outcomeOf))).toEqual(calls.map(() => 'NOT_FOUND'));
@@ -71,6 +74,56 @@ test('public views hold no phone, address, username or auth subject', async ({ m
     for (const secret of [...secrets, ...subjects.map((user) => user.authSubject)]) expect(view).not.toContain(secret);
   }
 });
+
+test('a payout is shown to its seller and to staff, and to the buyer only as a state', async ({ market }) => {
+  const { seller, buyer, id, payoutId } = await payoutDue(market, {
+    seller: await payableTrader(market, BANK_ACCOUNT),
+  });
+  await sendPayment(market, payoutId);
+
+  for (const { api } of [seller, await market.staff()]) {
+    const order = await api.orders.get({ id });
+    expect(order).toMatchObject({ payoutState: 'sent', disbursement: { id: payoutId } });
+    expect(JSON.stringify(order)).not.toContain(BANK_ACCOUNT.accountNumber);
+  }
+  expect(await buyer.api.orders.get({ id })).toMatchObject({ payoutState: 'sent', disbursement: null });
+  expect((await buyer.api.payouts.mine({})).items).toEqual([]);
+});
+
+test('the seller sees neither the buyer’s slip nor their stray transfers, even as staff', async ({ market }) => {
+  const seller = await market.admin();
+  const { buyer, id, order } = await saleAt(market, 'cancelled', { seller });
+  const transfer = await pay(market, order);
+  await buyer.api.payments.claimPaid({ id, slipUrl: (await buyer.upload('slip', await photoBytes())).url });
+
+  expect(await seller.api.orders.get({ id })).toMatchObject({ paymentClaim: null, strayTransfers: [] });
+  expect((await seller.api.payments.claims({})).items).toMatchObject([{ id, slipUrl: null, recipientName: '' }]);
+  expect((await seller.api.payments.candidates({ id: transfer.id })).rivals).toMatchObject([{ id, recipientName: '' }]);
+});
+
+test('every route under /admin is refused to guests and to users', async ({ market }) => {
+  const as = await market.trader();
+  const { paths } = (await call(market, 'GET /openapi.json')).body;
+  const routes = Object.entries(Object(paths))
+    .filter(([path]) => path.startsWith('/admin/'))
+    .flatMap(([path, methods]) => Object.keys(Object(methods)).map((method) => `${method.toUpperCase()} ${path}`));
+
+  expect(routes).toEqual(expect.arrayContaining(['POST /admin/statements', 'POST /admin/disbursements/{id}/claim']));
+  for (const route of routes.map((each) => each.replace('{id}', 'x'))) {
+    const replies = [await call(market, route), await call(market, route, { as })];
+    expect(
+      replies.map(({ body }) => body.code),
+      route,
+    ).toEqual(['UNAUTHORIZED', 'FORBIDDEN']);
+  }
+});
+
+test.for(['GET /me/payout-method', 'PUT /me/payout-method', 'GET /me/earnings', 'GET /me/disbursements'])(
+  '%s is refused to a guest',
+  async (route, { market }) => {
+    expect(await call(market, route)).toMatchObject({ status: 401 });
+  },
+);
 
 test('a profile edit cannot set the role, the shield or the rating', async ({ market }) => {
   const user = await market.trader();

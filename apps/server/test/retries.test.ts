@@ -14,19 +14,25 @@ async function repeated<Reply>(send: () => Promise<Reply>): Promise<Reply> {
 test('every step of a sale can be repeated and happens once', async ({ openMarket }) => {
   const market = await openMarket();
   const [seller, buyer] = [await market.trader(), await market.trader()];
-  const { payments } = (await market.staff()).api;
+  const { payments, books } = (await market.staff()).api;
   const fields = await listingFields(seller);
   const shipment = await shipmentOf(seller);
   const deposit = transferOf(market, 125_000);
 
   const listing = await repeated(() => seller.api.listings.create({ ...fields, requestId: 'first-reel' }));
   const { id } = await repeated(() => buy(buyer, listing));
-  const transfer = await repeated(() => payments.record(deposit));
+  const known: boolean[] = [];
+  const transfer = await repeated(async () => {
+    const { wasKnown, ...recorded } = await payments.record(deposit);
+    known.push(wasKnown);
+    return recorded;
+  });
   await repeated(() => payments.match({ id: transfer.id, orderId: id }));
   await repeated(() => seller.api.orders.ship({ id, ...shipment }));
   const { timeline } = await repeated(() => buyer.api.orders.confirm({ id }));
   await repeated(() => buyer.api.reviews.create({ id, stars: 4 }));
 
+  expect(known.toSorted()).toEqual([false, true, true, true]);
   expect(timeline.map(({ move }) => move)).toEqual(['place', 'pay', 'ship', 'confirm']);
   expect((await seller.api.listings.mine({})).items).toHaveLength(1);
   expect((await buyer.api.notifications.list({})).items).toHaveLength(4);

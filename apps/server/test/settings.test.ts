@@ -36,11 +36,23 @@ test.for([
   ['PROMPTPAY_ID', '123-4-56789-0'],
   ['PROMPTPAY_ID', '0000000000000'],
   ['PROMPTPAY_BILLER_ID', '0105550123456'],
+  ['PROMPTPAY_REF3', 'scb-1'],
+  ['BANK_FEED_TOKEN', 'seven77'],
+  ['BANK_FEED_TOKEN', 'has a space in it'],
+  ['CHECKOUT_HOURS', '9-17'],
+  ['CHECKOUT_HOURS', '09:00-09:00'],
+  ['CHECKOUT_HOURS', '09:00-24:01'],
 ] as const)('%s=%s is refused by name, without showing the value', ([name, value]) => {
   const read = () => readSettings({ [name]: value });
   expect(read).toThrow(OperatorError);
   expect(read).toThrow(new RegExp(`^${name} must be [^\\n]+$`));
   expect(read).not.toThrow(value);
+});
+
+test('a third reference without a biller ID is refused', () => {
+  expect(() => readSettings({ PROMPTPAY_ID: '0812345678', PROMPTPAY_REF3: 'ABC' })).toThrow(
+    'needs PROMPTPAY_BILLER_ID',
+  );
 });
 
 test('both receiving IDs at once are refused', () => {
