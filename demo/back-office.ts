@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, type PayoutMethodFields } from '@tackle/core';
-import { type Movement, statementText } from '../testkit/statement-file';
+import { type Movement, statementOf } from '../testkit/statement-file';
 import type { ScriptedUser } from '../testkit/user';
 import { type PersonName, people } from './people';
 import { entriesOf } from './records';
@@ -33,15 +33,15 @@ export function backOfficeScenes(users: Record<PersonName, ScriptedUser>, accoun
   async function payEveryone(now: number) {
     for (const { id, amountSatang, recipient } of (await admin.api.disbursements.list({})).items) {
       await admin.api.disbursements.claim({ id });
-      account.push([now, -amountSatang, `โอนไป ${recipient.displayName}`]);
+      account.push({ at: now, amountSatang: -amountSatang, description: `โอนไป ${recipient.displayName}` });
       await admin.api.disbursements.markSent({ id, bankRef: `OUT${String(account.length).padStart(8, '0')}` });
     }
   }
 
   /** Leaves the bank's charge for the visitor to book. */
   async function reconcile(now: number) {
-    account.push([now, -20_000, 'ค่าธรรมเนียมรายเดือน']);
-    await admin.sendStatement(statementText(OPENING_SATANG, account));
+    account.push({ at: now, amountSatang: -20_000, description: 'ค่าธรรมเนียมรายเดือน' });
+    await admin.sendStatement(statementOf(account, OPENING_SATANG));
     await admin.api.books.bookOpeningBalance({ amountSatang: OPENING_SATANG });
   }
 

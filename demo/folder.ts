@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { OperatorError, type Settings, startServer } from '@tackle/server';
-import { statementText } from '../testkit/statement-file';
+import { statementOf } from '../testkit/statement-file';
 import { OPENING_SATANG } from './back-office';
 import { createDemoClock } from './clock';
 import { fillDemo } from './fill';
@@ -14,7 +14,7 @@ async function fillOnPrivateServer(settings: Settings): Promise<string> {
   const server = await startServer({ ...settings, host: '127.0.0.1', port: 0 }, { now: clock.now });
   try {
     const { password, account } = await fillDemo(server, settings, clock);
-    await writeFile(join(settings.dataDir, STATEMENT_FILE), statementText(OPENING_SATANG, account));
+    await writeFile(join(settings.dataDir, STATEMENT_FILE), statementOf(account, OPENING_SATANG));
     return password;
   } finally {
     await server.close();

@@ -64,14 +64,14 @@ function tradeScenes({ users, parcelPhoto }: Stage, story: Story, name: TradeNam
 
   const senderRef = `${shipAddress.name} ${withDigits('xxx-x-x####-x', seed)}`;
   function transfer(amountSatang: number, payRef: string | null, receivedAt: number) {
-    story.account.push([receivedAt, amountSatang, `รับโอนจาก ${senderRef}`]);
+    story.account.push({ at: receivedAt, amountSatang, description: `รับโอนจาก ${senderRef}` });
     const rawRef = withDigits('0160########BPM#####', seed);
     return users.admin.api.payments.record({ amountSatang, payRef, receivedAt, rawRef, senderRef });
   }
 
   const actions: Record<Step, (order: Order, now: number) => Promise<unknown>> = {
     pay({ id, totalSatang }, now) {
-      story.account.push([now, totalSatang, `รับโอนจาก ${senderRef}`]);
+      story.account.push({ at: now, amountSatang: totalSatang, description: `รับโอนจาก ${senderRef}` });
       return buyer.api.payments.simulate({ id });
     },
     claimPaid: ({ id }) => buyer.api.payments.claimPaid({ id }),

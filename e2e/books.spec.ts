@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, limits, MINUTE_MS } from '@tackle/core';
 import { PASSWORD } from '../testkit/market';
-import { type Movement, statementText } from '../testkit/statement-file';
+import { type Movement, statementOf } from '../testkit/statement-file';
 import { enterTransfer, saleAt, ship } from '../testkit/trade';
 import { bankReports, importStatement, payableTrader, WITH_BANK_FEED } from './support/bank';
 import { fieldsOf, scanScreen } from './support/qr';
@@ -15,8 +15,9 @@ test('a sale is paid out, a late transfer goes back, and the books equal the sta
   const lateBuyer = await payableTrader(market);
   const staff = await visit('/staff/payments', { as: await market.staff() });
   const movements: Movement[] = [];
-  const bankMoves = (amountSatang: number) => movements.push([market.clock.now(), amountSatang, 'PromptPay']);
-  const statement = () => statementText(1_000_000, movements);
+  const bankMoves = (amountSatang: number) =>
+    movements.push({ at: market.clock.now(), amountSatang, description: 'PromptPay' });
+  const statement = () => statementOf(movements, 1_000_000);
 
   async function payOut(row: RegExp, bankRef: string) {
     await staff.switchTo(/^To pay/);
@@ -107,9 +108,9 @@ test('each difference is cleared by its own action', async ({ market, visit }) =
   market.clock.advance(2 * DAY_MS);
   await importStatement(
     staff,
-    statementText(0, [
-      [now - DAY_MS, 5_000, 'ดอกเบี้ย'],
-      [now + DAY_MS + HOUR_MS, -2_000, 'ค่าธรรมเนียม'],
+    statementOf([
+      { at: now - DAY_MS, amountSatang: 5_000, description: 'ดอกเบี้ย' },
+      { at: now + DAY_MS + HOUR_MS, amountSatang: -2_000, description: 'ค่าธรรมเนียม' },
     ]),
   );
   await staff.sees('Differences to explain: 2');
@@ -146,9 +147,9 @@ test('a withdrawal is paired with a payment that was marked sent days later', as
   const staff = await visit('/staff/books', { as: await market.staff() });
   await importStatement(
     staff,
-    statementText(0, [
-      [now, 125_000, 'in'],
-      [now + HOUR_MS, -119_000, 'out'],
+    statementOf([
+      { at: now, amountSatang: 125_000, description: 'in' },
+      { at: now + HOUR_MS, amountSatang: -119_000, description: 'out' },
     ]),
   );
   await staff.press(/^Pair with OUT1/);

@@ -3,7 +3,7 @@ import { readSettings, startServer } from '@tackle/server';
 import { OPENING_SATANG } from '../demo/back-office';
 import { createDemoClock } from '../demo/clock';
 import { fillDemo } from '../demo/fill';
-import { statementText } from '../testkit/statement-file';
+import { statementOf } from '../testkit/statement-file';
 import { createStorage } from '../testkit/storage';
 
 test('the demo fills a market whose statement leaves only the bank’s charge to book', async ({ page }) => {
@@ -14,7 +14,7 @@ test('the demo fills a market whose statement leaves only the bank’s charge to
   const server = await startServer(settings, { now: clock.now });
   try {
     const { users, listings, account } = await fillDemo(server, settings, clock);
-    const { rows } = await users.admin.sendStatement(statementText(OPENING_SATANG, account));
+    const { rows } = await users.admin.sendStatement(statementOf(account, OPENING_SATANG));
     expect(rows.filter(({ known }) => !known)).toEqual([]);
     const { differences } = await users.admin.api.books.reconciliation({});
     expect(differences).toMatchObject([{ kind: 'withdrawal_unexplained', amountSatang: -20_000 }]);

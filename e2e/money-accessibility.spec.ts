@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@tackle/core';
-import { statementText } from '../testkit/statement-file';
+import { statementOf } from '../testkit/statement-file';
 import { enterTransfer, saleAt } from '../testkit/trade';
 import { audit } from './support/audit';
 import { chooseStatement, csvFile, payableTrader } from './support/bank';
@@ -38,10 +38,13 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await staff.press('Import statement');
       await audit(staff, 'Choose a file');
       const earlier = market.clock.now() - HOUR_MS;
-      const statement = statementText(100_000, [
-        [earlier, 5_000, 'ดอกเบี้ย'],
-        [earlier, -2_000, 'ค่าธรรมเนียม'],
-      ]);
+      const statement = statementOf(
+        [
+          { at: earlier, amountSatang: 5_000, description: 'ดอกเบี้ย' },
+          { at: earlier, amountSatang: -2_000, description: 'ค่าธรรมเนียม' },
+        ],
+        100_000,
+      );
       await chooseStatement(staff, csvFile(statement));
       await audit(staff, 'ดอกเบี้ย');
       await staff.press('Import');

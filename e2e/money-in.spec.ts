@@ -1,6 +1,6 @@
 import { formatExactBaht, HOUR_MS, limits, MINUTE_MS } from '@tackle/core';
 import type { Market } from '../testkit/market';
-import { statementText } from '../testkit/statement-file';
+import { statementOf } from '../testkit/statement-file';
 import { enterTransfer, publish, type Sale, saleAt, transferOf } from '../testkit/trade';
 import { chooseStatement, csvFile, importStatement } from './support/bank';
 import { addPhotos } from './support/photos';
@@ -125,7 +125,10 @@ test('a hand entry and a statement line are settled as one deposit', async ({ ma
   const entry = { ...transferOf(market, 50_000), receivedAt: noonInBangkok };
   await (await market.staff()).api.payments.record(entry);
   const staff = await visit('/staff/payments', { as: await market.staff(), ...DESKTOP });
-  await importStatement(staff, statementText(0, [[noonInBangkok + HOUR_MS, 50_000, 'สมชาย']]));
+  await importStatement(
+    staff,
+    statementOf([{ at: noonInBangkok + HOUR_MS, amountSatang: 50_000, description: 'สมชาย' }]),
+  );
   await expect(staff.control(/^฿500\.00 Possible duplicate/)).toHaveCount(2);
   await staff.confirm('The same deposit', 'Yes, count it once');
   await expect(staff.control(/^฿500\.00/)).toHaveCount(1);
@@ -133,7 +136,7 @@ test('a hand entry and a statement line are settled as one deposit', async ({ ma
 
 test('a bad file says what is wrong, and one from Thai Excel can be read', async ({ market, visit }) => {
   const staff = await visit('/staff/import', { as: await market.staff() });
-  const text = statementText(0, [[market.clock.now() - HOUR_MS, 50_000, 'สมชาย ใจดี']]);
+  const text = statementOf([{ at: market.clock.now() - HOUR_MS, amountSatang: 50_000, description: 'สมชาย ใจดี' }]);
 
   await chooseStatement(staff, csvFile(`${text}\r\n31/02/2026,10:00,,5.00,505.00,x`));
   await staff.sees(/^Line 3: “31\/02\/2026.*” is not a date/);

@@ -1,9 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import {
-  bangkokClock,
   contract,
   createHttpClient,
-  decimalBaht,
   refusalFromBody,
   type SheetEncoding,
   type StatementResult,
@@ -13,36 +11,13 @@ import {
 import type { Market } from './market';
 import { call } from './raw-http';
 import { replyFaults } from './replies';
+import { type Movement, statementOf } from './statement-file';
 import type { ScriptedUser } from './user';
 
 export const WITH_FEED = { BANK_FEED_TOKEN: 'only-the-bank-knows-this' };
 
 export const feedTransfer = (market: Market, fields: TransferFields, token = WITH_FEED.BANK_FEED_TOKEN) =>
   createHttpClient(contract, market.url, { headers: { authorization: `Bearer ${token}` } }).payments.feed(fields);
-
-/** A withdrawal is negative. */
-export interface Movement {
-  at: number;
-  amountSatang: number;
-  description?: string;
-}
-
-const twoDigits = (...parts: number[]) => parts.map((part) => String(part).padStart(2, '0'));
-
-/** A CSV statement that gives times to the minute, as banks do. With a null opening it has no balance column. */
-export function statementOf(movements: Movement[], openingSatang: number | null = 0): string {
-  let balanceSatang = openingSatang ?? 0;
-  const rows = movements.map(({ at, amountSatang, description = 'Transfer' }) => {
-    const { day, month, year, hour, minute } = bangkokClock(at);
-    const amount = decimalBaht(Math.abs(amountSatang));
-    balanceSatang += amountSatang;
-    const when = [twoDigits(day, month, year).join('/'), twoDigits(hour, minute).join(':')];
-    return [...when, description, ...(amountSatang < 0 ? [amount, ''] : ['', amount]), decimalBaht(balanceSatang)];
-  });
-  return [['Date', 'Time', 'Description', 'Withdrawal', 'Deposit', 'Balance'], ...rows]
-    .map((cells) => `${(openingSatang === null ? cells.slice(0, -1) : cells).join()}\r\n`)
-    .join('');
-}
 
 export const SAMPLE_BANKS = ['kbank', 'scb', 'bangkok-bank'] as const;
 

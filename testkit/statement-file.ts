@@ -1,23 +1,25 @@
 import { bangkokClock, decimalBaht } from '@tackle/core';
 
 /** A withdrawal is negative. */
-export type Movement = [at: number, amountSatang: number, description: string];
+export interface Movement {
+  at: number;
+  amountSatang: number;
+  description?: string;
+}
 
-const twoDigits = (value: number) => String(value).padStart(2, '0');
+const twoDigits = (...parts: number[]) => parts.map((part) => String(part).padStart(2, '0'));
 
-export function statementText(openingSatang: number, movements: Movement[]): string {
-  let balanceSatang = openingSatang;
-  const rows = movements.map(([at, amountSatang, description]) => {
+/** A CSV statement that gives times to the minute, as banks do. With a null opening it has no balance column. */
+export function statementOf(movements: Movement[], openingSatang: number | null = 0): string {
+  let balanceSatang = openingSatang ?? 0;
+  const rows = movements.map(({ at, amountSatang, description = 'Transfer' }) => {
     const { day, month, year, hour, minute } = bangkokClock(at);
     const amount = decimalBaht(Math.abs(amountSatang));
     balanceSatang += amountSatang;
-    return [
-      `${twoDigits(day)}/${twoDigits(month)}/${year}`,
-      `${twoDigits(hour)}:${twoDigits(minute)}`,
-      ...(amountSatang < 0 ? [amount, ''] : ['', amount]),
-      decimalBaht(balanceSatang),
-      description,
-    ].join();
+    const when = [twoDigits(day, month, year).join('/'), twoDigits(hour, minute).join(':')];
+    return [...when, description, ...(amountSatang < 0 ? [amount, ''] : ['', amount]), decimalBaht(balanceSatang)];
   });
-  return ['Date,Time,Withdrawal,Deposit,Outstanding Balance,Description', ...rows].join('\r\n');
+  return [['Date', 'Time', 'Description', 'Withdrawal', 'Deposit', 'Balance'], ...rows]
+    .map((cells) => `${(openingSatang === null ? cells.slice(0, -1) : cells).join()}\r\n`)
+    .join('');
 }

@@ -1,7 +1,8 @@
 import { expect } from 'vitest';
-import { statementOf, uploadStatement } from '../../../testkit/bank';
+import { uploadStatement } from '../../../testkit/bank';
 import { payoutDue, sendPayment } from '../../../testkit/payouts';
 import { test } from '../../../testkit/server-test';
+import { statementOf } from '../../../testkit/statement-file';
 import { enterTransfer, saleAt } from '../../../testkit/trade';
 
 test('฿19.90 at a 3% fee leaves 59 satang in fees and 1931 for the seller', async ({ openMarket }) => {

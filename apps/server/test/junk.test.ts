@@ -1,11 +1,12 @@
 import { limits } from '@tackle/core';
 import { expect } from 'vitest';
-import { statementOf, uploadStatement, WITH_FEED } from '../../../testkit/bank';
+import { uploadStatement, WITH_FEED } from '../../../testkit/bank';
 import { type Market, PASSWORD } from '../../../testkit/market';
 import { BANK_ACCOUNT, PROMPTPAY, payoutDue } from '../../../testkit/payouts';
 import type { RawRequest } from '../../../testkit/raw-http';
 import { call } from '../../../testkit/raw-http';
 import { test } from '../../../testkit/server-test';
+import { statementOf } from '../../../testkit/statement-file';
 import { ADDRESS, enterTransfer, listingFields, publish, saleAt, shipmentOf, transferOf } from '../../../testkit/trade';
 
 /** As JSON text, since some of these cannot be made by `JSON.stringify`. */

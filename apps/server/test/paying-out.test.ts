@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@tackle/core';
 import Papa from 'papaparse';
 import { expect } from 'vitest';
-import { statementOf, uploadStatement } from '../../../testkit/bank';
+import { uploadStatement } from '../../../testkit/bank';
 import { expectInvariants } from '../../../testkit/invariants';
 import { outcomeOf } from '../../../testkit/outcomes';
 import {
@@ -14,6 +14,7 @@ import {
   setMethod,
 } from '../../../testkit/payouts';
 import { test } from '../../../testkit/server-test';
+import { statementOf } from '../../../testkit/statement-file';
 import { saleAt, shipmentOf } from '../../../testkit/trade';
 import type { ScriptedUser } from '../../../testkit/user';
 
@@ -23,7 +24,8 @@ const note = 'The account is closed';
 const noticesTo = async ({ api }: ScriptedUser) =>
   (await api.notifications.list({})).items.map(({ kind }) => kind).filter((kind) => kind.startsWith('money_'));
 
-test('a claim reveals the number and a QR for the exact amount, to its claimer alone', async ({ market }) => {
+test('a claim reveals the number and a QR for the exact amount, to its claimer alone', async ({ openMarket }) => {
+  const market = await openMarket({ settings: { PROMPTPAY_ID: '0812345678' } });
   const { payoutId: id } = await payoutDue(market, { fields: { priceSatang: 1990, shippingSatang: 3500 } });
   const { disbursements } = (await market.staff()).api;
   const hidden = { destination: { promptpayId: '••••••2233' }, qrPayload: null };
@@ -37,6 +39,13 @@ test('a claim reveals the number and a QR for the exact amount, to its claimer a
   );
   expect(await (await market.admin()).api.disbursements.get({ id })).toMatchObject({ ...hidden, actions: [] });
   expect(await disbursements.markSent({ id, bankRef })).toMatchObject(hidden);
+});
+
+test('in test mode a payout’s QR cannot be paid', async ({ market }) => {
+  const { payoutId: id } = await payoutDue(market);
+  const { qrPayload } = await (await market.staff()).api.disbursements.claim({ id });
+  expect(qrPayload).toContain('02130000000000000');
+  expect(qrPayload).not.toContain('861112233');
 });
 
 test('a payout to a bank account shows its details and no QR', async ({ market }) => {

@@ -1,11 +1,12 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tackle/core';
 import { expect } from 'vitest';
-import { BankAccount, statementOf, uploadStatement } from '../../../testkit/bank';
+import { BankAccount, uploadStatement } from '../../../testkit/bank';
 import { expectInvariants } from '../../../testkit/invariants';
 import type { Market } from '../../../testkit/market';
 import { outcomeOf } from '../../../testkit/outcomes';
 import { payoutDue, sendPayment, setMethod } from '../../../testkit/payouts';
 import { test } from '../../../testkit/server-test';
+import { statementOf } from '../../../testkit/statement-file';
 import { enterTransfer } from '../../../testkit/trade';
 
 /** Also checks that they add up. */

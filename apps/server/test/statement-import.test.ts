@@ -7,7 +7,6 @@ import {
   feedTransfer,
   SAMPLE_BANKS,
   sampleStatement,
-  statementOf,
   uploadStatement,
   WITH_FEED,
 } from '../../../testkit/bank';
@@ -15,6 +14,7 @@ import { expectInvariants } from '../../../testkit/invariants';
 import type { Market } from '../../../testkit/market';
 import { outcomeOf } from '../../../testkit/outcomes';
 import { test } from '../../../testkit/server-test';
+import { statementOf } from '../../../testkit/statement-file';
 import { transferOf } from '../../../testkit/trade';
 
 const bangkok = (time: string) => Date.parse(`2027-01-04T${time}+07:00`);

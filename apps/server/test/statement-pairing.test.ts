@@ -1,10 +1,11 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Order } from '@tackle/core';
 import { describe, expect } from 'vitest';
-import { feedTransfer, statementOf, uploadStatement, WITH_FEED } from '../../../testkit/bank';
+import { feedTransfer, uploadStatement, WITH_FEED } from '../../../testkit/bank';
 import { expectInvariants } from '../../../testkit/invariants';
 import type { Market } from '../../../testkit/market';
 import { outcomeOf } from '../../../testkit/outcomes';
 import { test } from '../../../testkit/server-test';
+import { statementOf } from '../../../testkit/statement-file';
 import { enterTransfer, pay, type Sale, saleAt, transferOf } from '../../../testkit/trade';
 
 const settings = WITH_FEED;

@@ -1,11 +1,12 @@
 import { DAY_MS, HOUR_MS, type Transfer } from '@tackle/core';
 import { describe, expect } from 'vitest';
-import { feedTransfer, statementOf, uploadStatement, WITH_FEED } from '../../../testkit/bank';
+import { feedTransfer, uploadStatement, WITH_FEED } from '../../../testkit/bank';
 import { expectInvariants } from '../../../testkit/invariants';
 import type { Market } from '../../../testkit/market';
 import { outcomeOf } from '../../../testkit/outcomes';
 import { payableTrader, paymentTo, payoutDue, sendPayment } from '../../../testkit/payouts';
 import { test } from '../../../testkit/server-test';
+import { statementOf } from '../../../testkit/statement-file';
 import { buy, enterTransfer, pay, saleAt, transferOf } from '../../../testkit/trade';
 
 const note = 'The buyer’s slip has the same time and name';

@@ -3,6 +3,7 @@ import {
   type Page,
   parsePromptPayId,
   promptPayPayload,
+  TEST_PAYEE,
   type ToPay,
   type ToPayStage,
 } from '@tackle/core';
@@ -37,7 +38,9 @@ function warningsOf(row: ToPayRow): DisbursementWarning[] {
 function revealed(backend: Backend, row: ToPayRow) {
   const destination = destinationOf(backend, row);
   const payee = parsePromptPayId(destination?.promptpayId ?? '');
-  return { destination, qrPayload: payee ? promptPayPayload(payee, row.amountSatang) : null };
+  // A pretend sale must not lead to a QR that a bank would pay.
+  const isPretend = backend.settings.mode === 'test';
+  return { destination, qrPayload: payee ? promptPayPayload(isPretend ? TEST_PAYEE : payee, row.amountSatang) : null };
 }
 
 async function toPayViews(backend: Backend, staffId: string, rows: ToPayRow[]): Promise<ToPay[]> {
