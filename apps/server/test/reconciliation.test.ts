@@ -142,6 +142,20 @@ test('a withdrawal that was imported before its payment was marked sent is paire
   expect(await differencesOf(market)).toEqual([]);
 });
 
+test('of two equal payments, a withdrawal confirms the one that was made at its time', async ({ openMarket }) => {
+  const market = await openMarket();
+  const { disbursements } = (await market.staff()).api;
+  const [earlier, later] = [await payoutDue(market), await payoutDue(market)];
+  await sendPayment(market, earlier.payoutId);
+  market.clock.advance(DAY_MS);
+  await sendPayment(market, later.payoutId);
+
+  await uploadStatement(market, statementOf([{ at: market.clock.now(), amountSatang: -125_000 }], null));
+
+  expect(await disbursements.get({ id: later.payoutId })).toMatchObject({ actions: [] });
+  expect(await differencesOf(market)).toContainEqual(expect.objectContaining({ id: earlier.payoutId }));
+});
+
 test('staff pair a slow withdrawal by hand: with one sent payment of its amount, and not their own order’s', async ({
   openMarket,
 }) => {

@@ -143,6 +143,24 @@ describe('a reference in a line’s description', () => {
     expect(await booksOf(market)).toMatchObject({ bankSatang: 250_000, escrowSatang: 250_000 });
   });
 
+  test('makes no second payment of a deposit whose callback a file without its line had taken', async ({
+    openMarket,
+  }) => {
+    const market = await openMarket({ settings });
+    const [quoted, silent] = [await saleAt(market, 'awaiting_payment'), await saleAt(market, 'awaiting_payment')];
+    for (const { order } of [quoted, silent]) await feedFor(market, order);
+    const deposits = [
+      depositFor(market, quoted.order),
+      { ...depositFor(market, silent.order), description: 'Transfer' },
+    ];
+    await uploadStatement(market, statementOf(deposits.slice(1), 125_000));
+
+    await uploadStatement(market, statementOf(deposits));
+
+    expect([await orderOf(quoted), await orderOf(silent)]).toMatchObject([PAID_ONCE, PAID_ONCE]);
+    expect(await booksOf(market)).toMatchObject({ bankSatang: 250_000 });
+  });
+
   test('keeps a late buyer’s deposit theirs when another buyer’s callback follows', async ({ openMarket }) => {
     const market = await openMarket({ settings });
     const [late, next] = [await saleAt(market, 'cancelled'), await saleAt(market, 'awaiting_payment')];
@@ -228,6 +246,20 @@ describe.for(['before', 'after'] as const)('a hand entry of a line’s day and a
     expect((await payments.candidates({ id: lineId })).transfer).toMatchObject(lineAfterwards);
     expect(await booksOf(market)).toMatchObject({ bankSatang: 125_000 });
   });
+});
+
+test('a hand entry and a line that name different orders cannot be merged', async ({ openMarket }) => {
+  const market = await openMarket();
+  const [typedFor, late] = [await saleAt(market, 'awaiting_payment'), await saleAt(market, 'cancelled')];
+  const { payments } = (await market.staff()).api;
+  const { id } = await pay(market, typedFor.order);
+  await uploadStatement(market, statementOf([depositFor(market, late.order)]));
+  const [twin] = (await payments.candidates({ id })).twins;
+
+  expect(await outcomeOf(payments.settleDuplicate({ id, sameAsId: twin?.id }))).toBe('NOT_A_DUPLICATE');
+
+  await payments.settleDuplicate({ id, sameAsId: null });
+  expect(await orderOf(late)).toMatchObject({ strayTransfers: [{ flag: 'late' }] });
 });
 
 test('a deposit that staff typed and the bank then reported is never sent back as a second one', async ({

@@ -31,6 +31,9 @@ export async function followTwins(tx: Tx, byHand: Deposit, staffId: string): Pro
 async function merge(tx: Tx, byHand: TransferRow, byBank: TransferRow): Promise<TransferRow> {
   const [kept, dropped] = byHand.status === 'unmatched' ? [byBank, byHand] : [byHand, byBank];
   if (dropped.status !== 'unmatched') throw new Refusal('NOT_A_DUPLICATE');
+  // Merging would make one of two buyers' money vanish. If the typed reference is wrong, the entry is voided instead.
+  const areBothNamed = byHand.linkedBy === 'reference' && byBank.linkedBy === 'reference';
+  if (areBothNamed && byHand.linkedOrderId !== byBank.linkedOrderId) throw new Refusal('NOT_A_DUPLICATE');
   await changeTransfer(tx, dropped, { status: 'void', onStatement: 0, suspected: 0, flag: null });
   await postEntries(tx, [reversalOf(depositEntry(dropped))]);
   await tx.db.updateTable('transferRefs').set({ transferId: kept.id }).where('transferId', '=', dropped.id).execute();

@@ -29,8 +29,9 @@ type Known = Pick<
 const orderRefOf = ({ linkedBy, payRef }: Known) => (linkedBy === 'reference' ? payRef : null);
 
 /**
- * A line and a transfer that name different orders are two deposits, unless the running balance proves otherwise.
- * Pairing them would leave one buyer's order unpaid and send that buyer's money to the other as a second payment.
+ * A line and a report that name different orders are two deposits. Pairing them would leave one buyer's order unpaid
+ * and send that buyer's money to the other as a second payment. A record that a statement has shown is not held to its
+ * reference, which may have come from its neighbour's report: refusing it would count its line twice.
  */
 export function pairDeposits<Record extends Known>(
   lines: StatementLine[],
@@ -51,13 +52,25 @@ export function pairDeposits<Record extends Known>(
   const quoting = lines.filter((line) => payRefs.has(line));
   const silent = lines.filter((line) => !payRefs.has(line));
   const isFromBank = ({ onStatement, seenByFeed }: Record) => onStatement || seenByFeed;
+  // A file that was cut between two equal deposits may have given one's report to the other, which now owes its own.
+  const shownByOrder = groupBy(
+    records.filter(({ onStatement }) => onStatement),
+    orderRefOf,
+  );
+  const hasLentItsReport = (line: StatementLine) =>
+    pairLines([{ ...line, balanceSatang: null }], shownByOrder.get(payRefs.get(line) ?? '') ?? []).length > 0;
+
+  pair(lines.filter(hasBalance), records.filter(hasBalance));
   // The bank's own reports pair first. If staff also typed one of them, it is the typed copy that is left over.
   for (const reports of [records.filter(isFromBank), records.filter((record) => !isFromBank(record))]) {
     const byOrder = groupBy(reports, orderRefOf);
     for (const [payRef = '', same] of groupBy(quoting, (line) => payRefs.get(line))) pair(same, byOrder.get(payRef));
-    pair(quoting.filter(hasBalance), reports.filter(hasBalance));
     pair(silent, reports);
-    pair(quoting, byOrder.get(null));
+    pair(
+      quoting,
+      reports.filter((record) => record.onStatement || orderRefOf(record) === null),
+    );
+    pair(quoting.filter(hasLentItsReport), reports);
   }
   return pairs;
 }

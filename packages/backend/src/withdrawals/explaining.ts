@@ -1,4 +1,4 @@
-import { DAY_MS, limits, Refusal, type WithdrawalBooking } from '@tackle/core';
+import { DAY_MS, limits, MINUTE_MS, Refusal, type WithdrawalBooking } from '@tackle/core';
 import { found } from '../access';
 import { logStaffAction } from '../audit';
 import type { Db, Tx } from '../backend';
@@ -22,11 +22,25 @@ export const unconfirmedPayments = (db: Db) =>
 export const unexplainedWithdrawals = (db: Db) =>
   db.selectFrom('withdrawals').where('disbursementId', 'is', null).where('bookedAs', 'is', null);
 
+type PaymentTimes = { claimedAt: number | null; sentAt: number | null };
+
 /** The times at which the bank may show a payment: from its claim until shortly after it was marked sent. */
-export const postingWindowOf = ({ claimedAt, sentAt }: { claimedAt: number | null; sentAt: number | null }) => ({
+export const postingWindowOf = ({ claimedAt, sentAt }: PaymentTimes) => ({
   from: (claimedAt ?? 0) - limits.pairingWindowMs,
   to: (sentAt ?? 0) + SLOWEST_POSTING_MS,
 });
+
+/**
+ * The payment that was being made nearest to the bank's time. With statements imported out of order, the oldest that
+ * fits could be another, and the one that did leave would then look unpaid.
+ */
+function likeliestPayment<Payment extends PaymentTimes>(payments: Payment[], bankAt: number): Payment | undefined {
+  const distanceOf = ({ claimedAt, sentAt }: Payment) =>
+    Math.max(0, (claimedAt ?? 0) - (bankAt + MINUTE_MS - 1), bankAt - (sentAt ?? 0));
+  return payments
+    .filter((payment) => postingWindowOf(payment).from <= bankAt && bankAt <= postingWindowOf(payment).to)
+    .sort((one, other) => distanceOf(one) - distanceOf(other) || (other.claimedAt ?? 0) - (one.claimedAt ?? 0))[0];
+}
 
 /** Pairs the unexplained withdrawals of a period with sent payments of the same amount, whichever was recorded first. */
 export async function pairWithSentPayments({ db }: Tx, { from, to }: { from: number; to: number }): Promise<void> {
@@ -46,9 +60,10 @@ export async function pairWithSentPayments({ db }: Tx, { from, to }: { from: num
 
   for (const { id, amountSatang, bankAt } of withdrawals) {
     const sameAmount = waiting.get(amountSatang) ?? [];
-    const index = sameAmount.map(postingWindowOf).findIndex((window) => window.from <= bankAt && bankAt <= window.to);
-    const [payment] = index < 0 ? [] : sameAmount.splice(index, 1);
-    if (payment) await db.updateTable('withdrawals').set({ disbursementId: payment.id }).where('id', '=', id).execute();
+    const payment = likeliestPayment(sameAmount, bankAt);
+    if (!payment) continue;
+    sameAmount.splice(sameAmount.indexOf(payment), 1);
+    await db.updateTable('withdrawals').set({ disbursementId: payment.id }).where('id', '=', id).execute();
   }
 }
 
