@@ -59,7 +59,7 @@ test('a draft outlasts a session that ran out, for its own account only', async 
     [account, REEL.title],
     [await market.trader(), ''],
   ] as const) {
-    await market.auth.signOut(JSON.parse(await seller.page.evaluate(() => localStorage.session)));
+    await market.auth.signOut(JSON.parse(await seller.page.evaluate<string>('localStorage.session')));
     await signIn(seller, user);
     await expect(seller.field('Title')).toHaveValue(title);
   }
@@ -71,7 +71,7 @@ test('a shipping proof survives in the draft after its link has expired', async 
   await seller.fill({ Courier: 'KEX', 'Tracking number': 'KEX1234567' });
   const [chooser] = await Promise.all([seller.page.waitForEvent('filechooser'), seller.press('Add photo')]);
   await chooser.setFiles({ name: 'parcel.jpg', mimeType: 'image/jpeg', buffer: await photoBytes() });
-  await expect.poll(() => seller.page.evaluate(() => localStorage.drafts)).toContain('/media/private/');
+  await expect.poll(() => seller.page.evaluate<string>('localStorage.drafts')).toContain('/media/private/');
   market.clock.advance(11 * MINUTE_MS);
   await seller.page.reload();
   await seller.press('Mark shipped');

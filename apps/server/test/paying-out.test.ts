@@ -240,3 +240,16 @@ test('in an export a user named =1+1 stays text, and 0812345678 keeps its zero',
     { account_name: "'-2+3", bank: 'KBank', number: '•••-•••-6789' },
   ]);
 });
+
+test('a payment that left the bank and was never marked sent warns whoever takes it next', async ({ openMarket }) => {
+  const market = await openMarket();
+  const { payoutId: id } = await payoutDue(market);
+  await (await market.staff()).api.disbursements.claim({ id });
+  await uploadStatement(market, statementOf([{ at: market.clock.now(), amountSatang: -125_000 }]));
+  market.clock.advance(HOUR_MS);
+  const { disbursements } = (await market.admin()).api;
+
+  expect((await disbursements.release({ id })).warnings).toContain('maybe_paid');
+  expect((await disbursements.claim({ id })).warnings).toContain('maybe_paid');
+  expect((await disbursements.markSent({ id, bankRef })).warnings).not.toContain('maybe_paid');
+});

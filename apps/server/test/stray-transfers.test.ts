@@ -58,7 +58,7 @@ describe('returning', () => {
     const second = await pay(market, order);
 
     await showOnStatement(market, second);
-    expect(await outcomeOf(payments.sendBack({ id: second.id }))).toBe('NOT_ON_STATEMENT');
+    expect(await outcomeOf(payments.sendBack({ id: second.id }))).toBe('FIRST_NOT_ON_STATEMENT');
     await showOnStatement(market, first, second);
     expect(await payments.sendBack({ id: second.id })).toMatchObject({ status: 'returned', flag: 'second' });
   });
@@ -109,12 +109,14 @@ describe('linking', () => {
     ]);
   });
 
-  test('staff cannot link to an unknown or payable order, or take a transfer from its reference', async ({
-    market,
+  test('staff cannot link to an unknown or payable order, or take a transfer from the bank’s reference', async ({
+    openMarket,
   }) => {
+    const market = await openMarket({ settings: WITH_FEED });
     const [open, closed] = [await saleAt(market, 'awaiting_payment'), await saleAt(market, 'cancelled')];
     const { payments } = (await market.staff()).api;
-    const [bare, named] = [await enterTransfer(market, 125_000), await pay(market, closed.order)];
+    const bare = await enterTransfer(market, 125_000);
+    const named = await feedTransfer(market, transferOf(market, 125_000, closed.order.payRef));
     await showOnStatement(market, bare, named);
 
     expect(await outcomeOf(payments.link({ id: bare.id, order: 'NOSUCHREF0', note }))).toBe('INVALID_INPUT');

@@ -89,6 +89,7 @@ export const staffActions = [
   'transfer_returned',
   'transfer_voided',
   'transfer_booked',
+  'transfer_unbooked',
   'duplicate_settled',
   'alert_dismissed',
   'payment_claim_dismissed',

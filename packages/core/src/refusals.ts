@@ -96,6 +96,11 @@ const refusals = {
   NOT_A_DUPLICATE: refusal(409, 'These two cannot be the same deposit.', 'สองรายการนี้ไม่ใช่ยอดโอนเดียวกัน'),
   NO_KNOWN_PAYER: refusal(409, 'Link the transfer to its buyer’s order first.', 'กรุณาระบุคำสั่งซื้อของผู้โอนก่อน'),
   NOT_ON_STATEMENT: refusal(409, 'Import a statement that shows this deposit first.', 'กรุณานำเข้ารายการเดินบัญชีที่มียอดนี้ก่อน'),
+  FIRST_NOT_ON_STATEMENT: refusal(
+    409,
+    'This may be the order’s only payment. It can go back once a statement shows the first one too.',
+    'ยอดนี้อาจเป็นการชำระครั้งเดียวของคำสั่งซื้อ จะคืนได้เมื่อพบยอดแรกในรายการเดินบัญชีด้วย',
+  ),
   CONFIRMED_BY_BANK: refusal(
     409,
     'The bank’s own record confirms this, so it cannot be undone.',
@@ -107,6 +112,11 @@ const refusals = {
     'สร้างคำสั่งซื้อใหม่ได้เมื่อโอนก่อนหมดเวลา และสินค้าเดิมยังขายอยู่ในยอดเดิมเท่านั้น',
   ),
   NO_PAYOUT_METHOD: refusal(409, 'The recipient has not said where to send money yet.', 'ผู้รับยังไม่ได้ตั้งค่าบัญชีรับเงิน'),
+  NEVER_PAID: refusal(
+    409,
+    'The buyer’s transfer was voided, so there is nothing to refund.',
+    'ยอดโอนของผู้ซื้อถูกยกเลิก จึงไม่มีเงินให้คืน',
+  ),
   PAYMENT_HELD: refusal(409, 'This payment is on hold.', 'รายการจ่ายนี้ยังอยู่ในช่วงพักเงิน'),
   CLAIMED_BY_COLLEAGUE: refusal(
     409,

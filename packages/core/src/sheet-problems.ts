@@ -32,6 +32,14 @@ const lineTexts = {
     en: '“{value}” is in the future as day/month/year, so it may be month first. Export dates day first.',
     th: '“{value}” เป็นวันในอนาคตเมื่ออ่านแบบ วัน/เดือน/ปี จึงอาจขึ้นต้นด้วยเดือน กรุณาส่งออกโดยให้วันขึ้นก่อน',
   },
+  swapped_date: {
+    en: '“{value}” is in the future, so a spreadsheet may have swapped its day and month. Use the bank’s own file.',
+    th: '“{value}” เป็นวันในอนาคต โปรแกรมตารางอาจสลับวันกับเดือน กรุณาใช้ไฟล์ต้นฉบับจากธนาคาร',
+  },
+  against_balance: {
+    en: 'The running balance contradicts “{value}”: the row stands twice, or is in the wrong column.',
+    th: 'ยอดคงเหลือขัดกับ “{value}” แถวนี้อาจซ้ำ หรือจำนวนเงินอยู่ผิดช่อง',
+  },
   no_time: { en: 'The transaction of “{value}” has no time.', th: 'รายการของ “{value}” ไม่มีเวลา' },
   bad_time: { en: '“{value}” is not a time such as 09:15.', th: '“{value}” ไม่ใช่เวลาในรูปแบบ 09:15' },
   no_amount: { en: 'The transaction of “{value}” has no amount.', th: 'รายการของ “{value}” ไม่มีจำนวนเงิน' },

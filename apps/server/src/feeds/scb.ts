@@ -2,6 +2,7 @@ import { reportTransfer } from '@tackle/backend';
 import {
   API_PREFIX,
   invalidField,
+  limits,
   type Payee,
   parseBaht,
   parsePromptPayId,
@@ -47,7 +48,7 @@ export function scbRoute(app: FastifyInstance, host: Host): void {
       receivedAt: Date.parse(payment.transactionDateandTime),
       rawRef: payment.transactionId,
       payRef: payment.billPaymentRef1,
-      senderRef: payment.payerName,
+      senderRef: payment.payerName?.slice(0, limits.senderName.max),
     });
     await reportTransfer(backend, transfer, { source: 'feed' });
     return { resCode: '00', resDesc: 'success', transactionId: payment.transactionId };

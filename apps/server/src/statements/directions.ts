@@ -1,4 +1,4 @@
-import type { LineProblem, StatementLine } from '@tackle/core';
+import { decimalBaht, type LineProblem, type StatementLine } from '@tackle/core';
 import { problemAt } from '../sheets/problems';
 import type { Entry } from './entries';
 
@@ -35,4 +35,20 @@ export function settleDirections(entries: Entry[], openingBalances: number[]) {
     balancesBefore = [balanceSatang];
   }
   return { lines, problems };
+}
+
+/**
+ * A balance that merely jumps is no fault, since an export may leave rows out. But one that moves by the row's amount in
+ * the wrong direction, or a row that stands twice with one balance, would book money that never came.
+ */
+export function contradictions(lines: StatementLine[]): LineProblem[] {
+  return lines.flatMap(({ line, at, amountSatang, balanceSatang }, index) => {
+    const before = lines[index - 1];
+    if (!before || before.balanceSatang === null || balanceSatang === null) return [];
+    const moved = balanceSatang - before.balanceSatang;
+    const isRepeat = moved === 0 && before.at === at && before.amountSatang === amountSatang;
+    return isRepeat || moved === -amountSatang
+      ? problemAt(line, 'against_balance', decimalBaht(Math.abs(amountSatang)))
+      : [];
+  });
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, type LineProblem, limits, type StatementLine } from '@tackle/core';
+import { bangkokClock, bangkokTime, DAY_MS, type LineProblem, limits, type StatementLine } from '@tackle/core';
 import { problemAt } from '../sheets/problems';
 import { type Cell, cellText, type Row } from '../sheets/rows';
 import { printable } from '../sheets/text';
@@ -168,19 +168,27 @@ export class EntryCollector {
     return undefined;
   }
 
+  /** An American Excel turns 04/01 into 1 April, and then saves it in a form that looks certain. */
+  private isSwapped(at: number): boolean {
+    const clock = bangkokClock(at);
+    const swapped = bangkokTime({ ...clock, day: clock.month, month: clock.day });
+    return at > this.now + DAY_MS && swapped !== undefined && swapped <= this.now + DAY_MS;
+  }
+
   private readMoment({ line, cells }: Row, day: CalendarDay, time: Cell): number | LineProblem {
     const date = cells[this.columns.date];
-    // A workbook's bare date reads as midnight, so it passes for a time only where other rows have one.
-    const isBareDate = date instanceof Date && time === day.timeText && readTime(time) === 0;
+    // Spreadsheets write midnight as a bare date, so that passes for a time, but only where other rows have one.
+    const isBareDate = time === '' || (date instanceof Date && time === day.timeText && readTime(time) === 0);
     const hasOwnTime = (cells[this.columns.time] ?? '') !== '' || (time !== '' && !isBareDate);
     if (hasOwnTime) this.hasTimes = true;
     else this.hasUntimedRows = true;
     if (!hasOwnTime && (!isBareDate || this.columns.time !== ABSENT)) return problemAt(line, 'no_time', date);
 
-    const sinceMidnight = readTime(time);
+    const sinceMidnight = isBareDate ? 0 : readTime(time);
     if (sinceMidnight === undefined) return problemAt(line, 'bad_time', time);
     const at = day.startsAt + sinceMidnight;
     if (at > this.now + MAX_AHEAD_MS || at < this.now - MAX_BACK_MS) return problemAt(line, 'distant_date', date);
+    if (day.monthFirstAt === undefined && this.isSwapped(at)) return problemAt(line, 'swapped_date', date);
     if (day.monthFirstAt === null) this.isProvenDayFirst = true;
     else if (day.startsAt > this.now && day.monthFirstAt !== undefined && day.monthFirstAt <= this.now) {
       this.perhapsMonthFirst.push(problemAt(line, 'ambiguous_date', date));

@@ -246,3 +246,10 @@ describe('whole files that are refused', () => {
     expect(await refusalOf(`${full}04/01/2027 09:00,1\n`)).toMatchObject({ code: 'SHEET_TOO_LARGE', status: 413 });
   });
 });
+
+test('a bare date among dates with times is midnight', async () => {
+  expect(await figures(csv('Date,Deposit', '29/02/2567,100.00', '10/06/2567 13:13:20,200.00'))).toEqual([
+    [bangkok('2024-02-29T00:00'), 10_000, null],
+    [1_718_000_000_000, 20_000, null],
+  ]);
+});

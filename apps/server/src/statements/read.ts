@@ -1,9 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { limits, Refusal, type SheetEncoding, type StatementLine } from '@tackle/core';
+import { bangkokDay, limits, Refusal, type SheetEncoding, type StatementLine } from '@tackle/core';
 import { MAX_PROBLEMS_SHOWN, unreadableRows } from '../sheets/problems';
 import { findTable } from '../sheets/table';
 import { readColumns } from './columns';
-import { settleDirections } from './directions';
+import { contradictions, settleDirections } from './directions';
 import { EntryCollector } from './entries';
 import { oldestFirst, untangleTies } from './order';
 
@@ -25,7 +25,11 @@ export async function readStatement(
     if (collector.entries.length > limits.statementRows) throw new Refusal('SHEET_TOO_LARGE');
     if (collector.problems.length >= MAX_PROBLEMS_SHOWN) break;
   }
-  if (collector.lacksTimes) throw new Refusal('STATEMENT_HAS_NO_TIMES');
+  // Some exports write midnight where they have no time.
+  const isAllMidnight =
+    collector.entries.length > 1 && collector.entries.every(({ at }) => bangkokDay(at - 1) < bangkokDay(at));
+  if (collector.lacksTimes || (isAllMidnight && collector.problems.length === 0))
+    throw new Refusal('STATEMENT_HAS_NO_TIMES');
   // What follows judges rows by their neighbours, so it would blame good rows for a bad one.
   if (collector.problems.length > 0) throw unreadableRows(collector.problems);
   if (collector.ambiguousDates.length > 0) throw unreadableRows(collector.ambiguousDates);
@@ -35,5 +39,8 @@ export async function readStatement(
   const { lines, problems } = settleDirections(entries, collector.openingBalances);
   if (problems.length > 0) throw unreadableRows(problems);
   await nextTurn();
-  return untangleTies(lines);
+  const ordered = untangleTies(lines);
+  const contradicted = contradictions(ordered);
+  if (contradicted.length > 0) throw unreadableRows(contradicted);
+  return ordered;
 }

@@ -85,8 +85,10 @@ export async function reconcile(db: Db): Promise<Reconciliation> {
     const linesSatang =
       (await satangOf(db.selectFrom('transfers').where('onStatement', '=', 1))) -
       (await satangOf(db.selectFrom('withdrawals')));
-    const opening = openingSatang ?? closingSatang - linesSatang;
-    note('opening_balance', opening - (await readBooks(db, 'opening_balance')).bankSatang, firstAt);
+    const bookedSatang = (await readBooks(db, 'opening_balance')).bankSatang;
+    // If the earliest statement has no balances, an opening balance cannot be told from missing days.
+    const opening = openingSatang ?? bookedSatang;
+    note('opening_balance', opening - bookedSatang, firstAt);
     note('statement_gap', closingSatang - opening - linesSatang, lastAt);
   }
 

@@ -151,6 +151,7 @@ export type Tables = {
       onStatement: 0 | 1;
       seenByFeed: 0 | 1;
       seenByHand: 0 | 1;
+      enteredBy: string | null;
       /** On a hand entry: a statement shows a deposit of its day and amount that may be the same. */
       suspected: Generated<0 | 1>;
       status: Generated<TransferStatus>;

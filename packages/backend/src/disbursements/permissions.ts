@@ -9,6 +9,7 @@ export const toPayRows = (db: Db) =>
   disbursementRows(db)
     .innerJoin('orders', 'orders.id', 'disbursements.orderId')
     .leftJoin('transfers as funding', 'funding.matchedOrderId', 'disbursements.sourceId')
+    .leftJoin('statements', 'statements.seq', 'funding.statementSeq')
     .leftJoin('withdrawals', 'withdrawals.disbursementId', 'disbursements.id')
     .select([
       'orders.buyerId',
@@ -16,12 +17,17 @@ export const toPayRows = (db: Db) =>
       'orders.payRef',
       'withdrawals.id as withdrawalId',
       'funding.status as fundingStatus',
-      sql<number | null>`funding."onStatement" + funding."seenByFeed"`.as('fundingConfirmations'),
+      'funding.seenByFeed as fundingFed',
+      'statements.staffId as fundingShownBy',
       sql<string | null>`(
         select other.id from orders as other
         where other."trackingNo" = orders."trackingNo" and other."buyerId" <> orders."buyerId" limit 1)`.as(
         'trackingTwinId',
       ),
+      sql<string | null>`(
+        select loose.id from withdrawals as loose
+        where loose."disbursementId" is null and loose."bookedAs" is null and loose."amountSatang" = disbursements."amountSatang"
+          and loose."bankAt" >= disbursements."createdAt" - ${limits.pairingWindowMs} limit 1)`.as('looseWithdrawalId'),
     ]);
 
 export type ToPayRow = InferResult<ReturnType<typeof toPayRows>>[number];
@@ -39,6 +45,7 @@ export function obstacleTo(action: PayingAction, row: ToPayRow, staffId: string,
     return action !== 'claim' && (row.claimedBy === staffId || isAbandoned) ? undefined : 'CLAIMED_BY_COLLEAGUE';
   }
   if (action !== 'claim') return 'NOT_CLAIMED';
+  if (row.kind === 'refund' && row.fundingStatus === 'void') return 'NEVER_PAID';
   if (row.method === null) return 'NO_PAYOUT_METHOD';
   return holdOf(row, now) ? 'PAYMENT_HELD' : undefined;
 }

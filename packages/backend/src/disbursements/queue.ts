@@ -21,16 +21,22 @@ const ACTIONS = ['claim', 'release', 'sent', 'failed'] as const;
 /** A failed payment waits until its recipient has saved another method, though staff may try it again sooner. */
 const isReady = (now: number) => sql<boolean>`(disbursements.state = 'claimed' or (
   "payoutMethods"."userId" is not null and disbursements."heldUntil" <= ${now} and "payoutMethods"."heldUntil" <= ${now}
-  and (disbursements.state = 'pending' or "payoutMethods"."savedAt" > disbursements."failedAt")))`;
+  and (disbursements.state = 'pending' or "payoutMethods"."savedAt" > disbursements."failedAt")
+  and not exists (select 1 from transfers
+    where disbursements.kind = 'refund' and transfers."matchedOrderId" = disbursements."sourceId" and transfers.status = 'void')))`;
 
 export const countToPay = ({ db, now }: Backend): Promise<number> =>
   countOf(disbursementRows(db).clearSelect().where('sentAt', 'is', null).where(isReady(now())));
 
 function warningsOf(row: ToPayRow): DisbursementWarning[] {
   const warnings: DisbursementWarning[] = [];
+  // Someone may have paid it and never marked it sent.
+  if (row.state !== 'sent' && row.looseWithdrawalId !== null) warnings.push('maybe_paid');
   if (row.kind === 'payout' && row.trackingTwinId !== null) warnings.push('tracking_reused');
+  // A statement that a party to the order imported is only their own word.
+  const isShown = row.fundingShownBy !== null && ![row.buyerId, row.sellerId].includes(row.fundingShownBy);
   if (row.fundingStatus === 'void') warnings.push('funding_voided');
-  else if (row.fundingConfirmations === 0) warnings.push('funding_not_on_statement');
+  else if (row.fundingFed === 0 && !isShown) warnings.push('funding_not_on_statement');
   return warnings;
 }
 

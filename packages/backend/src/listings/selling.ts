@@ -69,9 +69,12 @@ export async function editListing(
   const unit = requireChangeable(await lockUnit(tx, id), sellerId);
   if (unit.status === 'sold') throw new Refusal('ITEM_UNAVAILABLE');
   const photos = photoUrls && (await listingPhotos(tx, sellerId, photoUrls));
+  const edit = { ...fields, photos: photos ? toJson(photos) : unit.product.photos };
+  const isSame = Object.entries(edit).every(([name, value]) => value === unit.product[name as keyof typeof edit]);
+  if (isSame) return;
   const product = await tx.db
     .updateTable('products')
-    .set({ ...fields, photos: photos ? toJson(photos) : unit.product.photos, version: unit.product.version + 1 })
+    .set({ ...edit, version: unit.product.version + 1 })
     .where('id', '=', unit.product.id)
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -3,7 +3,7 @@ import { found } from '../access';
 import { type Backend, letOthersRun, transact } from '../backend';
 import { groupBy, lockBank } from '../ledger';
 import { type OrderRow, orderCards, partyOf } from '../orders';
-import { matchTransfer, wasPlacedBefore } from './matching';
+import { isOwnWord, matchTransfer, wasPlacedBefore } from './matching';
 import { loadDuplicateTest, loadTransfer, type TransferRow, unmatchedTransfers } from './transfers';
 
 const onlyOne = <Item>(items: Item[]) => (items.length === 1 ? items[0] : undefined);
@@ -14,7 +14,10 @@ const onlyOne = <Item>(items: Item[]) => (items.length === 1 ? items[0] : undefi
  */
 export async function findClearMatches({ db, now }: Backend, staffId: string, amountSatang?: number) {
   const sinceMs = now() - limits.payWithinMs - MINUTE_MS;
-  const recent = unmatchedTransfers(db).selectAll().where('receivedAt', '>', sinceMs).orderBy('receivedAt');
+  const recent = unmatchedTransfers(db)
+    .selectAll()
+    .where((eb) => eb.between('receivedAt', sinceMs, now() + limits.pairingWindowMs))
+    .orderBy('receivedAt');
   const transfers = await (amountSatang === undefined
     ? recent
     : recent.where('amountSatang', '=', amountSatang)
@@ -33,7 +36,7 @@ export async function findClearMatches({ db, now }: Backend, staffId: string, am
     const transfer = onlyOne(
       sameAmount.filter((each) => (each.linkedOrderId ?? order.id) === order.id && wasPlacedBefore(order, each)),
     );
-    if (transfer && !isDuplicate(transfer)) matches.push({ transfer, order });
+    if (transfer && !isDuplicate(transfer) && !isOwnWord(transfer, order)) matches.push({ transfer, order });
     if (matches.length === MOST_CLEAR_MATCHES) break;
   }
   return matches;

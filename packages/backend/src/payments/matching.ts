@@ -45,6 +45,10 @@ async function makeGood(tx: Tx, { id: transferId, amountSatang }: TransferRow, {
   tx.signal({ topic: 'orders', userId: buyerId });
 }
 
+/** Nothing shows that the money came but the word of a party to the order. */
+export const isOwnWord = ({ enteredBy, onStatement, seenByFeed }: TransferRow, order: OrderRow): boolean =>
+  enteredBy !== null && partyOf(order, enteredBy) !== undefined && !onStatement && !seenByFeed;
+
 async function pay(tx: Tx, transfer: TransferRow, order: OrderRow, staffId?: string): Promise<TransferRow> {
   if (order.paidAt !== null) await makeGood(tx, transfer, order);
   else await applyMove(tx, order, 'pay', { actor: 'payment', userId: staffId, transferId: transfer.id });
@@ -114,9 +118,12 @@ export async function matchTransfer(tx: Tx, staffId: string, id: string, orderId
   if (meant && meant.buyerId !== order.buyerId) throw new Refusal('REFERENCE_MISMATCH');
   const flag = await obstacleTo(tx.db, order, transfer);
   if (flag && transfer.flag) return transfer;
+  if (isOwnWord(transfer, order)) throw new Refusal('NOT_ON_STATEMENT');
 
   const action = flag ? 'transfer_flagged' : 'transfer_matched';
-  await logStaffAction(tx, staffId, { action, targetId: id, orderId, amountSatang: transfer.amountSatang });
+  // What staff had before them is the evidence for a link that a failed match leaves.
+  const note = [transfer.senderRef, transfer.rawRef].filter(Boolean).join(' · ');
+  await logStaffAction(tx, staffId, { action, targetId: id, orderId, amountSatang: transfer.amountSatang, note });
   return flag ? flagForReturn(tx, transfer, order, flag) : pay(tx, transfer, order, staffId);
 }
 
@@ -127,6 +134,7 @@ export async function reorder(tx: Tx, staffId: string, id: string, orderId: stri
   if ((transfer.linkedOrderId ?? orderId) !== orderId) throw new Refusal('REFERENCE_MISMATCH');
   const expired = await lockOrderAs(tx, staffId, orderId);
   if (!wasInTime(expired, transfer)) throw new Refusal('CANNOT_REORDER');
+  if (isOwnWord(transfer, expired)) throw new Refusal('NOT_ON_STATEMENT');
 
   const order = await placeAgain(tx, expired, staffId);
   await logStaffAction(tx, staffId, {

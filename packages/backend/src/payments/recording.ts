@@ -16,7 +16,15 @@ import { lockOrder, partyOf } from '../orders';
 import { raiseAlert } from './alerts';
 import { twinsOf } from './duplicates';
 import { followReference } from './matching';
-import { changeTransfer, depositEntry, loadTransfer, lockOrderAs, type TransferRow, viewOf } from './transfers';
+import {
+  changeTransfer,
+  depositEntry,
+  hasTypedReference,
+  loadTransfer,
+  lockOrderAs,
+  type TransferRow,
+  viewOf,
+} from './transfers';
 
 type Reporter = { source: 'staff'; staffId: string } | { source: 'feed' | 'simulation'; staffId?: undefined };
 
@@ -63,6 +71,7 @@ async function addTransfer(tx: Tx, fields: TransferFields, reporter: Reporter): 
         bankAt: receivedAt,
         rawRef,
         source: reporter.source,
+        enteredBy: reporter.staffId,
         createdAt: tx.now(),
       },
       ...{ payRef: fields.payRef || null, senderRef: fields.senderRef || null },
@@ -89,8 +98,12 @@ async function addReport(
   return changeTransfer(tx, known, {
     [seenFlagOf(reporter)]: 1,
     rawRef: known.rawRef || fields.rawRef,
-    payRef: known.linkedBy === 'reference' ? known.payRef : fields.payRef || known.payRef,
-    senderRef: fields.senderRef || known.senderRef,
+    payRef:
+      known.linkedBy === 'reference' && (reporter.staffId || !hasTypedReference(known))
+        ? known.payRef
+        : fields.payRef || known.payRef,
+    // What staff type never replaces the bank's own words.
+    senderRef: reporter.staffId ? (known.senderRef ?? fields.senderRef) : fields.senderRef || known.senderRef,
   });
 }
 
@@ -106,21 +119,23 @@ async function recordTransfer(tx: Tx, fields: TransferFields, reporter: Reporter
     .select('transferId')
     .where('refKey', '=', refKey)
     .executeTakeFirst();
-  if (repeated) {
-    const transfer = await loadTransfer(tx.db, repeated.transferId);
-    if (transfer.amountSatang !== amountSatang) await raiseAlert(tx, 'amount_conflict', transfer.id, amountSatang);
-    return { transfer, wasKnown: true };
+  const earlier = repeated && (await loadTransfer(tx.db, repeated.transferId));
+  if (earlier) {
+    if (earlier.amountSatang !== amountSatang) await raiseAlert(tx, 'amount_conflict', earlier.id, amountSatang);
+    // The bank's first word on a deposit that staff typed is no repeat: it may bring the order's reference.
+    const isNews = reporter.source === 'feed' && !earlier.seenByFeed && earlier.amountSatang === amountSatang;
+    if (!isNews) return { transfer: earlier, wasKnown: true };
   }
 
   const named = payRef
     ? await tx.db.selectFrom('orders').select('id').where('payRef', '=', payRef).executeTakeFirst()
     : undefined;
   if (named && staffId) await lockOrderAs(tx, staffId, named.id);
-  const known = await depositOnStatement(tx, fields, reporter, named?.id);
+  const known = earlier ?? (await depositOnStatement(tx, fields, reporter, named?.id));
   const transfer = await (known
     ? addReport(tx, known, fields, reporter, named?.id)
     : addTransfer(tx, fields, reporter));
-  await tx.db.insertInto('transferRefs').values({ refKey, transferId: transfer.id }).execute();
+  if (!earlier) await tx.db.insertInto('transferRefs').values({ refKey, transferId: transfer.id }).execute();
   if (staffId) {
     await logStaffAction(tx, staffId, {
       action: 'transfer_entered',

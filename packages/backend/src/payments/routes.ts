@@ -9,7 +9,7 @@ import { settleDuplicate } from './duplicates';
 import { matchTransfer, reorder } from './matching';
 import { listUnmatched } from './queue';
 import { reportTransfer, simulateTransfer } from './recording';
-import { bookTransfer, linkTransfer, returnTransfer, unlinkTransfer, voidTransfer } from './strays';
+import { bookTransfer, linkTransfer, returnTransfer, unbookTransfer, unlinkTransfer, voidTransfer } from './strays';
 import { suggestionsFor } from './suggestions';
 import { type TransferRow, viewOf } from './transfers';
 
@@ -76,6 +76,9 @@ export const paymentsRoutes = {
   ),
   book: payments.book.handler(({ context, input }) =>
     onTransfer(context, (tx, staffId) => bookTransfer(tx, { ...input, staffId }, input.as)),
+  ),
+  unbook: payments.unbook.handler(({ context, input }) =>
+    onTransfer(context, (tx, staffId) => unbookTransfer(tx, { ...input, staffId })),
   ),
   settleDuplicate: payments.settleDuplicate.handler(({ context, input }) =>
     onTransfer(context, (tx, staffId) => settleDuplicate(tx, staffId, input.id, input.sameAsId)),

@@ -11,6 +11,7 @@ import {
   changeTransfer,
   depositEntry,
   fundingOf,
+  hasTypedReference,
   loadDuplicateTest,
   lockOrderAs,
   lockTransfer,
@@ -44,14 +45,17 @@ export async function obstaclesFor(db: Db, transfer: TransferRow): Promise<Recor
   const unconfirmed = !onStatement && 'NOT_ON_STATEMENT';
   return {
     link: unusable || (flag !== null && 'REFERENCE_MISMATCH'),
-    unlink: used || (linkedBy !== 'staff' && 'CONFIRMED_BY_BANK'),
+    unlink:
+      used ||
+      ((linkedBy === null || (linkedBy === 'reference' && !hasTypedReference(transfer))) && 'CONFIRMED_BY_BANK'),
     return:
       unusable ||
       (flag === null && 'NO_KNOWN_PAYER') ||
       unconfirmed ||
-      ((await mayBeOnlyPayment(db, transfer)) && 'NOT_ON_STATEMENT'),
+      ((await mayBeOnlyPayment(db, transfer)) && 'FIRST_NOT_ON_STATEMENT'),
     void: ((await isVouchedFor(db, transfer)) && 'CONFIRMED_BY_BANK') || (status !== 'matched' && used),
     book: unusable || (linkedOrderId !== null && 'REFERENCE_MISMATCH') || unconfirmed,
+    unbook: status !== 'booked' && 'TRANSFER_USED',
   };
 }
 
@@ -61,6 +65,7 @@ const logged: Record<Action, StaffAction> = {
   return: 'transfer_returned',
   void: 'transfer_voided',
   book: 'transfer_booked',
+  unbook: 'transfer_unbooked',
 };
 
 interface Deed {
@@ -115,7 +120,7 @@ export const unlinkTransfer = (tx: Tx, deed: Deed) =>
     'unlink',
     deed,
     ({ status, linkedOrderId }) => status === 'unmatched' && linkedOrderId === null,
-    ({ transfer }) => changeTransfer(tx, transfer, { flag: null, linkedOrderId: null, linkedBy: null }),
+    ({ transfer }) => changeTransfer(tx, transfer, { flag: null, linkedOrderId: null, linkedBy: null, payRef: null }),
   );
 
 export const returnTransfer = (tx: Tx, deed: Deed) =>
@@ -163,5 +168,18 @@ export const bookTransfer = (tx: Tx, deed: Deed, kind: 'interest' | 'operator_de
         { kind, debit: 'unmatched', credit: 'fees', amountSatang: transfer.amountSatang, transferId: transfer.id },
       ]);
       return changeTransfer(tx, transfer, { status: 'booked' });
+    },
+  );
+
+export const unbookTransfer = (tx: Tx, deed: Deed) =>
+  act(
+    tx,
+    'unbook',
+    deed,
+    ({ status }) => status === 'unmatched',
+    async ({ transfer }) => {
+      const { id: transferId, amountSatang } = transfer;
+      await postEntries(tx, [{ kind: 'correction', debit: 'fees', credit: 'unmatched', amountSatang, transferId }]);
+      return changeTransfer(tx, transfer, { status: 'unmatched' });
     },
   );

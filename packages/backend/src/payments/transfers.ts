@@ -59,6 +59,10 @@ export async function lockTransfer(
   return { transfer, order: orderId === null ? undefined : await lockOrderAs(tx, staffId, orderId) };
 }
 
+/** Its reference rests on staff's typing alone, and so may be a mistake. */
+export const hasTypedReference = ({ payRef, senderRef, seenByHand, seenByFeed }: TransferRow): boolean =>
+  payRef !== null && seenByHand === 1 && seenByFeed === 0 && !senderRef?.toUpperCase().includes(payRef);
+
 export const dayAndAmountOf = ({ bankAt, amountSatang }: { bankAt: number; amountSatang: number }): string =>
   `${bangkokDay(bankAt)} ${amountSatang}`;
 

@@ -6,6 +6,8 @@ import { type Entry, groupBy, lockBank, postEntries, reversalOf } from '../ledge
 
 // A transfer to another bank, made before a weekend, can take this long to show.
 const SLOWEST_POSTING_MS = 3 * DAY_MS;
+// A shorter one would turn up in a description by chance.
+const SHORTEST_QUOTED_REF = 6;
 
 /** Sent payments that no statement has shown yet. */
 export const unconfirmedPayments = (db: Db) =>
@@ -45,7 +47,7 @@ function likeliestPayment<Payment extends PaymentTimes>(payments: Payment[], ban
 /** Pairs the unexplained withdrawals of a period with sent payments of the same amount, whichever was recorded first. */
 export async function pairWithSentPayments({ db }: Tx, { from, to }: { from: number; to: number }): Promise<void> {
   const payments = await unconfirmedPayments(db)
-    .select(['id', 'amountSatang', 'claimedAt', 'sentAt'])
+    .select(['id', 'amountSatang', 'claimedAt', 'sentAt', 'bankRef'])
     .where('sentAt', '>=', from - SLOWEST_POSTING_MS)
     .where('claimedAt', '<=', to + limits.pairingWindowMs)
     .orderBy('sentAt')
@@ -53,14 +55,17 @@ export async function pairWithSentPayments({ db }: Tx, { from, to }: { from: num
   if (payments.length === 0) return;
   const waiting = groupBy(payments, (payment) => payment.amountSatang);
   const withdrawals = await unexplainedWithdrawals(db)
-    .select(['id', 'amountSatang', 'bankAt'])
+    .select(['id', 'amountSatang', 'bankAt', 'description'])
     .where((eb) => eb.between('bankAt', from, to))
     .orderBy('bankAt')
     .execute();
 
-  for (const { id, amountSatang, bankAt } of withdrawals) {
+  for (const { id, amountSatang, bankAt, description } of withdrawals) {
     const sameAmount = waiting.get(amountSatang) ?? [];
-    const payment = likeliestPayment(sameAmount, bankAt);
+    const quoted = sameAmount.filter(
+      ({ bankRef }) => bankRef && bankRef.length >= SHORTEST_QUOTED_REF && description.includes(bankRef),
+    );
+    const payment = likeliestPayment(quoted.length > 0 ? quoted : sameAmount, bankAt);
     if (!payment) continue;
     sameAmount.splice(sameAmount.indexOf(payment), 1);
     await db.updateTable('withdrawals').set({ disbursementId: payment.id }).where('id', '=', id).execute();
@@ -81,12 +86,19 @@ export async function explainWithdrawal(
   if (explanation.disbursementId === withdrawal.disbursementId && explanation.bookedAs === withdrawal.bookedAs) return;
 
   // Unpairing would let a payment be marked failed and sent again, so no party to its order may touch it.
+  // Nor may they book away a withdrawal that could be that payment.
   const concerned = [withdrawal.disbursementId ?? '', disbursementId ?? ''];
   const own = await db
     .selectFrom('disbursements')
     .innerJoin('orders', 'orders.id', 'disbursements.orderId')
+    .leftJoin('withdrawals', 'withdrawals.disbursementId', 'disbursements.id')
     .select('orders.id')
-    .where('disbursements.id', 'in', concerned)
+    .where((eb) =>
+      eb.or([
+        eb('disbursements.id', 'in', concerned),
+        eb.and([eb('disbursements.amountSatang', '=', amountSatang), eb('withdrawals.id', 'is', null)]),
+      ]),
+    )
     .where((eb) => eb.or([eb('buyerId', '=', staffId), eb('sellerId', '=', staffId)]))
     .executeTakeFirst();
   if (own) throw new Refusal('STAFF_IS_PARTY');

@@ -5,7 +5,12 @@ import { personView } from './accounts';
 import { disbursementView } from './payouts';
 import { byId, is, pageOf, route } from './route';
 
-export const disbursementWarnings = ['tracking_reused', 'funding_not_on_statement', 'funding_voided'] as const;
+export const disbursementWarnings = [
+  'maybe_paid',
+  'tracking_reused',
+  'funding_not_on_statement',
+  'funding_voided',
+] as const;
 export type DisbursementWarning = (typeof disbursementWarnings)[number];
 
 const toPayView = disbursementView.shape({

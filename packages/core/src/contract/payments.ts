@@ -64,7 +64,7 @@ const suggestionsView = is.record({
   /** What it may be a duplicate of. */
   twins: is.list(transferView),
   /** What may be done with it now, beside matching and re-ordering. */
-  actions: is.list(is.oneOf(['link', 'unlink', 'return', 'void', 'book'])),
+  actions: is.list(is.oneOf(['link', 'unlink', 'return', 'void', 'book', 'unbook'])),
 });
 export type Suggestions = InferType<typeof suggestionsView>;
 
@@ -141,7 +141,7 @@ export const paymentsContract = {
   ),
   unlink: route(
     'POST /admin/payments/{id}/unlink',
-    'Undo a link that staff made',
+    'Undo a link, or a reference, that staff gave',
     noteRequest.concat(byId),
     transferView,
   ),
@@ -158,6 +158,7 @@ export const paymentsContract = {
     byId.shape({ as: choice(depositBookings).required() }),
     transferView,
   ),
+  unbook: route('POST /admin/payments/{id}/unbook', 'Undo that booking', noteRequest.concat(byId), transferView),
   settleDuplicate: route(
     'POST /admin/payments/{id}/settle-duplicate',
     'For a hand entry: name the statement deposit that it is, or none',

@@ -17,6 +17,7 @@ export const staff = {
     transfer_reordered: { en: 'Ordered again for a buyer', th: 'สั่งซื้อใหม่ให้ผู้ซื้อ' },
     transfer_returned: { en: 'Returned a transfer', th: 'คืนยอดโอน' },
     transfer_voided: { en: 'Voided an entry', th: 'ยกเลิกรายการโอน' },
+    transfer_unbooked: { en: 'Undid a deposit’s booking', th: 'ยกเลิกการลงบัญชีเงินเข้า' },
     transfer_booked: { en: 'Booked a deposit', th: 'ลงบัญชีเงินเข้า' },
     duplicate_settled: { en: 'Settled a possible duplicate', th: 'ตัดสินรายการที่อาจซ้ำ' },
     alert_dismissed: { en: 'Dismissed an alert', th: 'ปิดการเตือน' },

@@ -25,11 +25,16 @@ export const toPay = {
   export: { en: 'Export CSV', th: 'ส่งออก CSV' },
   heldUntil: { en: 'On hold until {{time}}', th: 'พักไว้ถึง {{time}}' },
   warning: {
+    maybe_paid: { en: 'May be paid already', th: 'อาจโอนไปแล้ว' },
     tracking_reused: { en: 'Tracking number reused', th: 'เลขพัสดุซ้ำ' },
     funding_not_on_statement: { en: 'Deposit not on a statement', th: 'ยังไม่พบเงินเข้าในสเตทเมนต์' },
     funding_voided: { en: 'Deposit voided', th: 'รายการเงินเข้าถูกยกเลิก' },
   },
   warningText: {
+    maybe_paid: {
+      en: 'A statement shows an unexplained withdrawal of this amount. If it was this payment, mark it sent and do not pay again.',
+      th: 'รายการเดินบัญชีมีเงินออกยอดเดียวกันที่ยังไม่ทราบที่มา หากเป็นรายการนี้ ให้บันทึกว่าโอนแล้วและอย่าโอนซ้ำ',
+    },
     tracking_reused: {
       en: 'The tracking number is also on another buyer’s order. Check that this parcel was really sent.',
       th: 'เลขพัสดุนี้ถูกใช้ในคำสั่งซื้อของผู้ซื้อรายอื่นด้วย กรุณาตรวจว่าจัดส่งจริง',
@@ -39,8 +44,8 @@ export const toPay = {
       th: 'ยอดโอนของผู้ซื้อบันทึกด้วยมือ และยังไม่พบในรายการเดินบัญชี กรุณาตรวจว่าเงินเข้าจริง',
     },
     funding_voided: {
-      en: 'The buyer’s transfer was voided, so this would be paid with the operator’s own money.',
-      th: 'ยอดโอนของผู้ซื้อถูกยกเลิก รายการนี้จึงจ่ายด้วยเงินของแพลตฟอร์มเอง',
+      en: 'The buyer’s transfer was voided. A payout would be the operator’s own money, and a refund cannot be sent.',
+      th: 'ยอดโอนของผู้ซื้อถูกยกเลิก ค่าขายจะจ่ายด้วยเงินของแพลตฟอร์มเอง และจะโอนเงินคืนไม่ได้',
     },
   },
   noMethod: {

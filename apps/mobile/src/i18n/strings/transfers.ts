@@ -176,6 +176,16 @@ export const transfers = {
     en: 'The transfer no longer counts as that buyer’s, and is unmatched again.',
     th: 'ยอดโอนจะไม่ถือเป็นของผู้ซื้อรายนั้น และกลับไปรอจับคู่',
   },
+  unbook: { en: 'Undo the booking', th: 'ยกเลิกการลงบัญชี' },
+  unbookConsequence: {
+    en: 'The {{amount}} stops counting as the operator’s own, and waits to be matched again.',
+    th: 'ยอด {{amount}} จะไม่นับเป็นเงินของแพลตฟอร์ม และกลับไปรอจับคู่',
+  },
+  unbookYes: { en: 'Yes, undo it', th: 'ใช่ ยกเลิกการลงบัญชี' },
+  awaitsFirst: {
+    en: 'It can go back once a statement shows the order’s first payment too.',
+    th: 'จะคืนได้เมื่อพบยอดชำระครั้งแรกในรายการเดินบัญชีด้วย',
+  },
   unlinkYes: { en: 'Yes, undo the link', th: 'ใช่ ยกเลิกการระบุ' },
   void: { en: 'Void this entry', th: 'ยกเลิกรายการนี้' },
   voidConsequence: {

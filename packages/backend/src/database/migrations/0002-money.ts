@@ -33,6 +33,7 @@ export function moneySchema(engine: Engine): string[] {
       "onStatement" bigint not null,
       "seenByFeed" bigint not null,
       "seenByHand" bigint not null,
+      "enteredBy" text references users (id),
       suspected bigint not null default 0,
       status text not null default 'unmatched',
       "matchedOrderId" text references orders (id),
@@ -92,6 +93,8 @@ export function moneySchema(engine: Engine): string[] {
       "bookedAs" text,
       check ("disbursementId" is null or "bookedAs" is null))`,
     `create unique index "oneWithdrawalPerPayment" on withdrawals ("disbursementId") where "disbursementId" is not null`,
+    `create index "unexplainedWithdrawals" on withdrawals ("amountSatang", "bankAt")
+      where "disbursementId" is null and "bookedAs" is null`,
     `create index "withdrawalsByBankTime" on withdrawals ("bankAt")`,
 
     `create table statements (${seq},

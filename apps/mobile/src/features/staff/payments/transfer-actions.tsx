@@ -26,10 +26,11 @@ export function ReturnOffer({ suggestions: { transfer, actions, rivals } }: { su
   };
   const canReturn = actions.includes('return');
   const canReorder = rivals.some((order) => order.canReorder);
+  const awaitsStatement = !canReturn && (!onStatement || (flag === 'second' && !transfer.possibleDuplicate));
   const sentences = [
     t(`transfers.flagText.${flag}`),
     t(canReorder ? 'transfers.reorderOrReturn' : 'transfers.mustReturn'),
-    !canReturn && !onStatement && t('transfers.awaitsStatement'),
+    awaitsStatement && t(onStatement ? 'transfers.awaitsFirst' : 'transfers.awaitsStatement'),
   ];
   return (
     <Notice tone="warning" text={sentences.filter(Boolean).join(' ')}>
@@ -41,7 +42,7 @@ export function ReturnOffer({ suggestions: { transfer, actions, rivals } }: { su
           question={question}
         />
       ) : (
-        !onStatement && <ImportButton />
+        awaitsStatement && <ImportButton />
       )}
     </Notice>
   );
@@ -57,7 +58,7 @@ export function Corrections({
 }) {
   const { t } = useText();
   const { finish } = useOpenQueue();
-  const [noting, setNoting] = useState<'unlink' | 'void'>();
+  const [noting, setNoting] = useState<'unlink' | 'unbook' | 'void'>();
   const { id } = transfer;
   const amount = formatExactBaht(transfer.amountSatang);
   const bookingQuestion = (as: (typeof depositBookings)[number]) => ({
@@ -68,10 +69,12 @@ export function Corrections({
   });
   const send = {
     unlink: (note: string) => change(api.payments.unlink({ id, note })),
+    unbook: (note: string) => change(api.payments.unbook({ id, note })),
     void: (note: string) => finish(api.payments.void({ id, note }), t('transfers.voided')),
   };
   const consequences = {
     unlink: t('transfers.unlinkConsequence'),
+    unbook: t('transfers.unbookConsequence', { amount }),
     void: t(transfer.status === 'matched' ? 'transfers.voidMatchedConsequence' : 'transfers.voidConsequence', {
       amount,
     }),
@@ -87,9 +90,11 @@ export function Corrections({
           </Text>
           <Row wrap>
             {actions.includes('link') && <Button label={t('transfers.link')} onPress={onLink} style={fill} />}
-            {actions.includes('unlink') && (
-              <Button label={t('transfers.unlink')} onPress={() => setNoting('unlink')} style={fill} />
-            )}
+            {(['unlink', 'unbook'] as const)
+              .filter((undo) => actions.includes(undo))
+              .map((undo) => (
+                <Button key={undo} label={t(`transfers.${undo}`)} onPress={() => setNoting(undo)} style={fill} />
+              ))}
             {actions.includes('book') &&
               depositBookings.map((as) => (
                 <ConfirmButton key={as} label={t(`books.bookAs.${as}`)} question={bookingQuestion(as)} style={fill} />

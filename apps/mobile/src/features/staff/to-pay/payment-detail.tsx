@@ -18,6 +18,7 @@ import { Closing } from './closing';
 import { Instructions } from './instructions';
 
 export const warningTones = {
+  maybe_paid: 'danger',
   tracking_reused: 'danger',
   funding_voided: 'danger',
   // Routine until the day's statement is imported.
