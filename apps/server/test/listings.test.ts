@@ -46,7 +46,11 @@ test('only the seller changes a listing, and an edit leaves other fields alone',
   expect(await outcomeOf(other.api.listings.update({ id, priceSatang: 100 }))).toBe('FORBIDDEN');
   expect(await outcomeOf(other.api.listings.remove({ id }))).toBe('FORBIDDEN');
   expect(await seller.api.listings.update({ id })).toEqual(listing);
-  expect(await seller.api.listings.update({ id, shippingSatang: 0 })).toEqual({ ...listing, shippingSatang: 0 });
+  expect(await seller.api.listings.update({ id, shippingSatang: 0 })).toEqual({
+    ...listing,
+    shippingSatang: 0,
+    version: 2,
+  });
 
   await seller.api.listings.remove({ id });
   expect(await outcomeOf(other.api.listings.remove({ id }))).toBe('NOT_FOUND');

@@ -1,8 +1,6 @@
 // One import for each icon: the package's index would bring in all of them.
 export type { LucideIcon as IconType } from 'lucide-react-native';
 export { default as ArrowLeft } from 'lucide-react-native/icons/arrow-left';
-export { default as ArrowRight } from 'lucide-react-native/icons/arrow-right';
-export { default as ArrowUpDown } from 'lucide-react-native/icons/arrow-up-down';
 export { default as Bell } from 'lucide-react-native/icons/bell';
 export { default as BookOpen } from 'lucide-react-native/icons/book-open';
 export { default as Camera } from 'lucide-react-native/icons/camera';
