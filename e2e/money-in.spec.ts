@@ -138,7 +138,7 @@ test('a bad file says what is wrong, and one from Thai Excel can be read', async
   const staff = await visit('/staff/import', { as: await market.staff() });
   const text = statementOf([{ at: market.clock.now() - HOUR_MS, amountSatang: 50_000, description: 'สมชาย ใจดี' }]);
 
-  await chooseStatement(staff, csvFile(`${text}\r\n31/02/2026,10:00,,5.00,505.00,x`));
+  await chooseStatement(staff, csvFile(`${text}31/02/2026,10:00,,5.00,505.00,x`));
   await staff.sees(/^Line 3: “31\/02\/2026.*” is not a date/);
   await chooseStatement(staff, { name: 'statement.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7') });
   await staff.isOn('statement.pdf was not imported');
