@@ -11,6 +11,7 @@ import {
   loadDuplicateTest,
   lockOrderAs,
   lockTransfer,
+  orderNamedBy,
   refuseUnusable,
   type TransferRow,
   unmatchedTransfers,
@@ -95,8 +96,8 @@ export async function flagForReturn(
  * an order that it cannot pay, it is flagged. It is left for a colleague if whoever reported it is party to the order.
  */
 export async function followReference(tx: Tx, reported: TransferRow, staffId?: string): Promise<TransferRow> {
-  if (reported.payRef === null || reported.status !== 'unmatched') return reported;
-  const named = await tx.db.selectFrom('orders').select('id').where('payRef', '=', reported.payRef).executeTakeFirst();
+  if (reported.status !== 'unmatched') return reported;
+  const named = await orderNamedBy(tx.db, reported.payRef);
   if (!named || (reported.flag && reported.linkedOrderId === named.id)) return reported;
 
   const order = await lockOrder(tx, named.id);

@@ -22,6 +22,7 @@ import {
   hasTypedReference,
   loadTransfer,
   lockOrderAs,
+  orderNamedBy,
   type TransferRow,
   viewOf,
 } from './transfers';
@@ -64,18 +65,20 @@ async function addTransfer(tx: Tx, fields: TransferFields, reporter: Reporter): 
   const transfer = await tx.db
     .insertInto('transfers')
     .values({
-      ...{
-        id: newId(tx),
-        amountSatang,
-        receivedAt,
-        bankAt: receivedAt,
-        rawRef,
-        source: reporter.source,
-        enteredBy: reporter.staffId,
-        createdAt: tx.now(),
-      },
-      ...{ payRef: fields.payRef || null, senderRef: fields.senderRef || null },
-      ...{ onStatement: 0, seenByFeed: 0, seenByHand: 0, [seenFlagOf(reporter)]: 1 },
+      id: newId(tx),
+      amountSatang,
+      receivedAt,
+      bankAt: receivedAt,
+      rawRef,
+      source: reporter.source,
+      enteredBy: reporter.staffId,
+      createdAt: tx.now(),
+      payRef: fields.payRef || null,
+      senderRef: fields.senderRef || null,
+      onStatement: 0,
+      seenByFeed: 0,
+      seenByHand: 0,
+      [seenFlagOf(reporter)]: 1,
     })
     .returningAll()
     .executeTakeFirstOrThrow();
@@ -127,9 +130,7 @@ async function recordTransfer(tx: Tx, fields: TransferFields, reporter: Reporter
     if (!isNews) return { transfer: earlier, wasKnown: true };
   }
 
-  const named = payRef
-    ? await tx.db.selectFrom('orders').select('id').where('payRef', '=', payRef).executeTakeFirst()
-    : undefined;
+  const named = await orderNamedBy(tx.db, payRef);
   if (named && staffId) await lockOrderAs(tx, staffId, named.id);
   const known = earlier ?? (await depositOnStatement(tx, fields, reporter, named?.id));
   const transfer = await (known

@@ -41,6 +41,9 @@ export async function changeTransfer(
   return tx.db.updateTable('transfers').set(change).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
 }
 
+export const orderNamedBy = async (db: Db, payRef: string | null | undefined) =>
+  payRef ? db.selectFrom('orders').select('id').where('payRef', '=', payRef).executeTakeFirst() : undefined;
+
 export async function lockOrderAs(tx: Tx, staffId: string | undefined, orderId: string): Promise<OrderRow> {
   const order = await lockOrder(tx, orderId);
   if (staffId && partyOf(order, staffId)) throw new Refusal('STAFF_IS_PARTY');
